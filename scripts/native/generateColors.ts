@@ -1,0 +1,4 @@
+import { createColorFiles } from './colorFiles';
+import { writeGeneratedFiles } from './generatedFiles';
+
+writeGeneratedFiles(createColorFiles());

@@ -1,0 +1,4 @@
+import { writeAppImages } from './appImages';
+import { writeWidgetImages } from './widgetImages';
+
+void Promise.all([writeAppImages(), writeWidgetImages()]);

@@ -1,0 +1,4 @@
+import { writeGeneratedFiles } from './generatedFiles';
+import { createStringFiles } from './stringFiles';
+
+writeGeneratedFiles(createStringFiles());
