@@ -1,0 +1,6 @@
+<TextView xmlns:android="http://schemas.android.com/apk/res/android"
+    android:id="@+id/widget_kind_label"
+    style="@style/WidgetKindLabel"
+    android:drawableStart="@drawable/widget_icon_repair"
+    android:drawableTint="@color/theme_repair_accent"
+    android:textColor="@color/theme_repair_accent" />

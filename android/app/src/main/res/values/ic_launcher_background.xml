@@ -1,0 +1,3 @@
+<resources>
+    <color name="ic_launcher_background">#1F4A47</color>
+</resources>
