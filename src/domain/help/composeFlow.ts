@@ -1,4 +1,5 @@
 import type { Situation, Topic } from '../enums';
+import { pickUniform } from '../random';
 import { HELP_STAGES, type HelpCard } from './helpCard';
 import type { Observation } from './observations';
 
@@ -41,7 +42,7 @@ export function composeFlow({
   return groupUnblockedCardsByStage(cards, situation, blockedTopics).map((stageCards) => {
     const helpfulCards = stageCards.filter((card) => isHelpfulCard(card, memories));
     const candidates = helpfulCards.length > 0 ? helpfulCards : stageCards;
-    return candidates[Math.floor(getRandom() * candidates.length)];
+    return pickUniform(candidates, getRandom);
   });
 }
 
@@ -51,7 +52,7 @@ export function composeFlow({
  */
 export function rebuildFlow({ cards, memory, blockedTopics }: RebuildFlowOptions): HelpCard[] {
   return groupUnblockedCardsByStage(cards, memory.situation, blockedTopics).map(
-    (stageCards) => stageCards.find((card) => memory.stepIds.includes(card.id)) ?? stageCards[0],
+    (stageCards) => stageCards.find((card) => memory.stepIds.includes(card.id)) ?? stageCards[0]!,
   );
 }
 

@@ -1,0 +1,76 @@
+import type { Database, SqlRow, SqlValue } from '../services/Database';
+
+type Column<Entity> = keyof Entity & string;
+
+interface TableDefinition<Entity> {
+  name: string;
+  /** The entity's valibot schema. Its field names are the column names. */
+  schema: { entries: Record<Column<Entity>, unknown> };
+  /** Defaults to `id`. */
+  primaryKey?: Column<Entity>;
+  booleanColumns?: Column<Entity>[];
+  jsonColumns?: Column<Entity>[];
+}
+
+export interface Table<Entity> {
+  /** `clause` is the SQL after `FROM <table>`. The default returns all rows in insertion order. */
+  selectRows(database: Database, clause?: string, parameters?: SqlValue[]): Entity[];
+  /** Inserts `entity`, or updates the row that has its primary key. */
+  upsertRow(database: Database, entity: Entity): void;
+  deleteRow(database: Database, key: string): void;
+  deleteAllRows(database: Database): void;
+  countRows(database: Database): number;
+}
+
+/** Returns the queries that every table shares, converting between entities and rows. */
+export function defineTable<Entity>({
+  name,
+  schema,
+  primaryKey,
+  booleanColumns = [],
+  jsonColumns = [],
+}: TableDefinition<Entity>): Table<Entity> {
+  const keyColumn = primaryKey ?? 'id';
+  const columns = Object.keys(schema.entries) as Column<Entity>[];
+  const joinColumns = (formatColumn: (column: string) => string): string =>
+    columns.map(formatColumn).join(', ');
+
+  const selectSql = `SELECT ${joinColumns((column) => `${name}."${column}"`)} FROM ${name}`;
+  const upsertSql = `
+    INSERT INTO ${name} (${joinColumns((column) => `"${column}"`)})
+    VALUES (${joinColumns(() => '?')})
+    ON CONFLICT (${keyColumn})
+    DO UPDATE SET ${joinColumns((column) => `"${column}" = excluded."${column}"`)}`;
+
+  function encodeColumn(entity: Entity, column: Column<Entity>): SqlValue {
+    if (jsonColumns.includes(column)) return JSON.stringify(entity[column]);
+    if (booleanColumns.includes(column)) return entity[column] ? 1 : 0;
+    return entity[column] as SqlValue;
+  }
+
+  function decodeRow(row: SqlRow): Entity {
+    const entity: Record<string, unknown> = { ...row };
+    for (const column of jsonColumns) entity[column] = JSON.parse(String(row[column]));
+    for (const column of booleanColumns) entity[column] = row[column] === 1;
+    return entity as Entity;
+  }
+
+  return {
+    selectRows(database, clause = 'ORDER BY rowid', parameters = []) {
+      return database.execute(`${selectSql} ${clause}`, parameters).map(decodeRow);
+    },
+    upsertRow(database, entity) {
+      const values = columns.map((column) => encodeColumn(entity, column));
+      database.execute(upsertSql, values);
+    },
+    deleteRow(database, key) {
+      database.execute(`DELETE FROM ${name} WHERE ${keyColumn} = ?`, [key]);
+    },
+    deleteAllRows(database) {
+      database.execute(`DELETE FROM ${name}`);
+    },
+    countRows(database) {
+      return Number(database.execute(`SELECT count(*) AS rowCount FROM ${name}`)[0]?.rowCount);
+    },
+  };
+}
