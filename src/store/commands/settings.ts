@@ -1,0 +1,13 @@
+import * as v from 'valibot';
+import { settingsTable } from '../../database/settings';
+import { SettingsSchema, type Settings } from '../../domain/schemas';
+import { commitChanges } from '../commitChanges';
+import type { Store } from '../createStore';
+
+export function updateSettings(store: Store, changes: Partial<Settings>): void {
+  commitChanges(store, (state) => {
+    const settings = v.parse(SettingsSchema, { ...state.settings, ...changes });
+    settingsTable.upsertRow(store.database, settings);
+    return { settings };
+  });
+}

@@ -1,0 +1,5 @@
+import type { Unsubscribe } from '../../services/Unsubscribe';
+
+export function watchAppLock(): Unsubscribe {
+  return () => undefined;
+}

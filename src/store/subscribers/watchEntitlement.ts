@@ -1,0 +1,5 @@
+import type { Unsubscribe } from '../../services/Unsubscribe';
+
+export function watchEntitlement(): Unsubscribe {
+  return () => undefined;
+}
