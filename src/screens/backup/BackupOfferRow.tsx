@@ -1,0 +1,3 @@
+export function BackupOfferRow(): null {
+  return null;
+}

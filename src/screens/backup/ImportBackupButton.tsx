@@ -1,0 +1,3 @@
+export function ImportBackupButton(): null {
+  return null;
+}

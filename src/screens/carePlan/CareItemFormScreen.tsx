@@ -1,0 +1,3 @@
+export function CareItemFormScreen(): null {
+  return null;
+}

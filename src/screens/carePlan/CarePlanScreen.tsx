@@ -1,0 +1,3 @@
+export function CarePlanScreen(): null {
+  return null;
+}

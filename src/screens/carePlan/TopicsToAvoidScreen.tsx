@@ -1,0 +1,3 @@
+export function TopicsToAvoidScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function HelpFlowScreen(): null {
+  return null;
+}

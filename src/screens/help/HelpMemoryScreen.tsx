@@ -1,0 +1,3 @@
+export function HelpMemoryScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DayDetailScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ThisWeekCard(): null {
+  return null;
+}

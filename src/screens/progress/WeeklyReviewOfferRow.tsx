@@ -1,0 +1,3 @@
+export function WeeklyReviewOfferRow(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WidgetTipsScreen(): null {
+  return null;
+}

@@ -1,0 +1,49 @@
+import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useRef, useState, type ReactElement } from 'react';
+import { useI18n } from '../../i18n/I18nContext';
+import { useRootNavigation } from '../../navigation/routes';
+import { Dialog } from '../../ui/Dialog';
+
+interface DiscardGuard {
+  /** Render it anywhere in the form. */
+  discardDialog: ReactElement | null;
+  /**
+   * Runs `write`, then `exit` (by default, going back) without asking. If `write` throws, the form
+   * stays open and guarded. Once it has succeeded, further calls do nothing, so a double tap saves
+   * once.
+   */
+  submitForm(write: () => void, exit?: () => void): void;
+}
+
+/** Asks before any navigation, gesture or system back removes a form with `hasUnsavedChanges`. */
+export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
+  const { t } = useI18n();
+  const navigation = useRootNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const isSubmittedRef = useRef(false);
+
+  usePreventRemove(hasUnsavedChanges, ({ data }) => {
+    if (isSubmittedRef.current) navigation.dispatch(data.action);
+    else setBlockedAction(data.action);
+  });
+
+  return {
+    discardDialog: blockedAction && (
+      <Dialog
+        title={t('common.discard.title')}
+        message={t('common.discard.message')}
+        confirmLabel={t('common.discard.confirm')}
+        cancelLabel={t('common.discard.cancel')}
+        isDestructive
+        onConfirm={() => navigation.dispatch(blockedAction)}
+        onCancel={() => setBlockedAction(null)}
+      />
+    ),
+    submitForm(write, exit = navigation.goBack) {
+      if (isSubmittedRef.current) return;
+      write();
+      isSubmittedRef.current = true;
+      exit();
+    },
+  };
+}

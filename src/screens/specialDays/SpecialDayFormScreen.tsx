@@ -1,0 +1,3 @@
+export function SpecialDayFormScreen(): null {
+  return null;
+}

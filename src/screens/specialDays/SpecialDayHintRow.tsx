@@ -1,0 +1,3 @@
+export function SpecialDayHintRow(): null {
+  return null;
+}

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getPrompt } from '../../catalog/prompts';
+import type { Mission } from '../../domain/schemas';
+import { useI18n } from '../../i18n/I18nContext';
+import { useAppState } from '../../store/hooks';
+import { selectCareItem } from '../../store/selectors';
+import { HeroCard } from '../../ui/HeroCard';
+import { KindLabel } from '../../ui/kinds';
+import { QuoteCard } from '../../ui/QuoteCard';
+import { Heading, Text } from '../../ui/Text';
+import { spacing } from '../../ui/theme/theme';
+
+export function MissionCard({ mission }: { mission: Mission }): ReactElement {
+  const { t } = useI18n();
+  const { kind, promptId, selectionReason } = mission;
+  const careItem = useAppState((state) => selectCareItem(state, mission.careItemId));
+  return (
+    <HeroCard kind={kind}>
+      <View style={styles.metadata}>
+        <KindLabel kind={kind} />
+        <Text variant="caption" isSecondary>
+          {t('today.duration', { minutes: getPrompt(promptId).durationMinutes })}
+        </Text>
+      </View>
+      <Heading style={styles.prompt}>{t(`prompts.${promptId}.text`)}</Heading>
+      {careItem && <QuoteCard caption={t('today.theySaid')} text={careItem.partnerWords} />}
+      <View>
+        <Text variant="label" weight="600">
+          {t('today.whyThis')}
+        </Text>
+        <Text variant="label" isSecondary>
+          {t(`prompts.${promptId}.reason`)}
+          {selectionReason && ` ${t(`today.reasons.${selectionReason}`)}`}
+        </Text>
+      </View>
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  metadata: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  prompt: { flexGrow: 1 },
+});

@@ -1,0 +1,91 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import type { Mission } from '../../domain/schemas';
+import { useI18n } from '../../i18n/I18nContext';
+import { refreshToday } from '../../store/commands/missions';
+import { useAppState } from '../../store/hooks';
+import { selectTodayRecord } from '../../store/selectors';
+import { Button } from '../../ui/Button';
+import { IllustratedMessage } from '../../ui/IllustratedMessage';
+import { Screen } from '../../ui/Screen';
+import { useIsLargeText } from '../../ui/theme/theme';
+import { useAnnouncement } from '../../ui/useAnnouncement';
+import { ThisWeekCard } from '../progress/ThisWeekCard';
+import { TabHeader } from '../shared/headers';
+import { useRunCommand } from '../shared/useRunCommand';
+import { FinishedCard } from './FinishedCard';
+import { FollowUpRows } from './FollowUpRows';
+import { DoneButton, SecondaryActions } from './MissionActions';
+import { MissionCard } from './MissionCard';
+
+/** Speaks the prompt or the result whenever it changes while Today is visible. */
+function useMissionAnnouncement(mission: Mission | undefined): void {
+  const { t } = useI18n();
+  const isFocused = useIsFocused();
+  const isLocked = useAppState((state) => state.isLocked);
+
+  function describeMission({ status, promptId }: Mission): string {
+    return status === 'pending' ? t(`prompts.${promptId}.text`) : t(`today.${status}.title`);
+  }
+
+  useAnnouncement(mission && isFocused && !isLocked ? describeMission(mission) : undefined);
+}
+
+export function TodayScreen(): ReactElement {
+  const { t, formatDate } = useI18n();
+  const runCommand = useRunCommand();
+  const isLargeText = useIsLargeText();
+  const today = useAppState((state) => state.today);
+  const record = useAppState(selectTodayRecord);
+  useMissionAnnouncement(record?.mission);
+
+  const header = (
+    <TabHeader title={t('common.tabs.today')} subtitle={formatDate(today, 'weekdayAndDate')} />
+  );
+
+  if (!record) {
+    return (
+      <Screen
+        layout="tab"
+        footer={<Button label={t('today.empty.action')} onPress={() => runCommand(refreshToday)} />}
+      >
+        {header}
+        <IllustratedMessage
+          illustration="appreciate"
+          title={t('today.empty.title')}
+          message={t('today.empty.message')}
+        />
+      </Screen>
+    );
+  }
+
+  const { mission } = record;
+  if (mission.status !== 'pending') {
+    return (
+      <Screen layout="tab">
+        {header}
+        <FinishedCard record={record} />
+        <ThisWeekCard />
+        <FollowUpRows status={mission.status} />
+      </Screen>
+    );
+  }
+
+  // With large text, three fixed buttons would leave no room for the prompt.
+  return (
+    <Screen
+      layout="tab"
+      footer={
+        <>
+          <DoneButton date={mission.date} />
+          {!isLargeText && <SecondaryActions />}
+        </>
+      }
+    >
+      {header}
+      <MissionCard key={mission.promptId} mission={mission} />
+      {isLargeText && <SecondaryActions />}
+      <FollowUpRows status={mission.status} />
+    </Screen>
+  );
+}

@@ -1,0 +1,94 @@
+import { createContext, use, useEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal as PaperModal, Portal } from 'react-native-paper';
+import { useI18n } from '../i18n/I18nContext';
+import { Button } from './Button';
+import { Heading, Text } from './Text';
+import { radius, spacing, useColors } from './theme/theme';
+import { useAnnouncement } from './useAnnouncement';
+
+/** Tells the enclosing route that a dialog is open, so it can hide itself from screen readers. */
+export const DialogVisibilityContext = createContext<((isOpen: boolean) => void) | null>(null);
+
+interface DialogProps {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  onConfirm(): void;
+  isDestructive?: boolean;
+  /** Defaults to "Cancel". */
+  cancelLabel?: string;
+  /** Without it, the dialog is a notice with one button. */
+  onCancel?(): void;
+  children?: ReactNode;
+}
+
+/**
+ * A dialog that is open for as long as it is mounted. It uses Paper's `Modal` directly, because
+ * Paper's `Dialog` wrapper cannot translate the backdrop's accessibility label.
+ */
+export function Dialog({
+  title,
+  message,
+  confirmLabel,
+  onConfirm,
+  isDestructive = false,
+  cancelLabel,
+  onCancel,
+  children,
+}: DialogProps): ReactElement {
+  const { t } = useI18n();
+  const colors = useColors();
+  const setIsDialogOpen = use(DialogVisibilityContext);
+  useAnnouncement(title);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    setIsDialogOpen?.(true);
+    return () => setIsDialogOpen?.(false);
+  }, [setIsDialogOpen]);
+
+  return (
+    <Portal>
+      <PaperModal
+        visible
+        onDismiss={onCancel ?? onConfirm}
+        overlayAccessibilityLabel={t('common.close')}
+        style={styles.overlay}
+        contentContainerStyle={[styles.dialog, { backgroundColor: colors.surface }]}
+      >
+        <ScrollView
+          role="alertdialog"
+          aria-label={title}
+          bounces={false}
+          contentContainerStyle={styles.content}
+        >
+          <Heading>{title}</Heading>
+          {message !== undefined && <Text isSecondary>{message}</Text>}
+          {children}
+          <View style={styles.actions}>
+            <Button
+              label={confirmLabel}
+              variant={isDestructive ? 'destructive' : 'primary'}
+              onPress={onConfirm}
+            />
+            {onCancel && (
+              <Button
+                label={cancelLabel ?? t('common.cancel')}
+                variant="secondary"
+                onPress={onCancel}
+              />
+            )}
+          </View>
+        </ScrollView>
+      </PaperModal>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { padding: spacing.lg, alignItems: 'center' },
+  dialog: { width: '100%', maxWidth: 400, maxHeight: '100%', borderRadius: radius.hero },
+  content: { padding: spacing.xl, gap: spacing.md },
+  actions: { gap: spacing.sm, marginTop: spacing.sm },
+});

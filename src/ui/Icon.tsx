@@ -1,0 +1,53 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useI18n } from '../i18n/I18nContext';
+import { radius, useColors } from './theme/theme';
+
+interface IconProps {
+  icon: LucideIcon;
+  size?: number;
+  color?: string;
+  /** Mirrors the icon in a right-to-left layout. */
+  isDirectional?: boolean;
+}
+
+/** Decorative: the control around it carries the accessibility label. */
+export function Icon({ icon: Glyph, size = 22, color, isDirectional }: IconProps): ReactElement {
+  const colors = useColors();
+  const { direction } = useI18n();
+  return (
+    <View aria-hidden style={isDirectional && direction === 'rtl' && styles.mirrored}>
+      <Glyph size={size} color={color ?? colors.textSecondary} strokeWidth={1.8} />
+    </View>
+  );
+}
+
+interface IconBadgeProps extends IconProps {
+  backgroundColor?: string;
+}
+
+/** An icon in a circle of diameter `size`. */
+export function IconBadge({
+  size = 36,
+  color,
+  backgroundColor,
+  ...props
+}: IconBadgeProps): ReactElement {
+  const colors = useColors();
+  return (
+    <View
+      style={[
+        styles.badge,
+        { width: size, height: size, backgroundColor: backgroundColor ?? colors.primaryContainer },
+      ]}
+    >
+      <Icon {...props} size={Math.round(size * 0.54)} color={color ?? colors.primary} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  mirrored: { transform: [{ scaleX: -1 }] },
+  badge: { borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,39 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Kind } from '../domain/enums';
+import { IconBadge } from './Icon';
+import { Text } from './Text';
+import { spacing, useColors, useIsLargeText } from './theme/theme';
+
+interface IconListItem {
+  icon: LucideIcon;
+  /** The kind whose colors the icon uses. */
+  tint: Kind;
+  text: string;
+}
+
+/** A list of statements, each with a colored icon. */
+export function IconList({ items }: { items: readonly IconListItem[] }): ReactElement {
+  const colors = useColors();
+  const isLargeText = useIsLargeText();
+  return (
+    <View style={styles.list}>
+      {items.map(({ icon, tint, text }) => (
+        <View key={text} style={!isLargeText && styles.row}>
+          <IconBadge
+            icon={icon}
+            color={colors[tint].accent}
+            backgroundColor={colors[tint].container}
+          />
+          <Text>{text}</Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+});

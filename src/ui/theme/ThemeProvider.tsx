@@ -1,0 +1,46 @@
+import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { StatusBar, StyleSheet, View } from 'react-native';
+import { MD3DarkTheme, MD3LightTheme, PaperProvider, type MD3Theme } from 'react-native-paper';
+import { useI18n } from '../../i18n/I18nContext';
+import { useColors, useIsDark, type Colors } from './theme';
+
+function createPaperTheme(colors: Colors, isDark: boolean): MD3Theme {
+  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
+  return {
+    ...baseTheme,
+    colors: {
+      ...baseTheme.colors,
+      primary: colors.primary,
+      onPrimary: colors.onPrimary,
+      primaryContainer: colors.primaryContainer,
+      onPrimaryContainer: colors.primary,
+      secondaryContainer: colors.surfaceVariant,
+      onSecondaryContainer: colors.text,
+      background: colors.background,
+      surface: colors.surface,
+      onSurface: colors.text,
+      surfaceVariant: colors.surfaceVariant,
+      onSurfaceVariant: colors.textSecondary,
+      outline: colors.outline,
+      outlineVariant: colors.divider,
+      error: colors.error,
+      backdrop: colors.scrim,
+    },
+  };
+}
+
+/** Applies the system's color scheme and the language's layout direction to `children`. */
+export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
+  const colors = useColors();
+  const isDark = useIsDark();
+  const { direction } = useI18n();
+  const paperTheme = useMemo(() => createPaperTheme(colors, isDark), [colors, isDark]);
+  return (
+    <View style={[styles.root, { direction, backgroundColor: colors.background }]}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });
