@@ -1,7 +1,7 @@
-import { SITUATIONS } from '../domain/enums';
-import { OBSERVATIONS } from '../domain/help/observations';
-import englishText from '../i18n/locales/en/helpCards.json';
-import { getHelpCard, hasHelpCard, HELP_CARDS, OBSERVATIONS_BY_SITUATION } from './help';
+import { SITUATIONS } from '../../domain/enums';
+import { OBSERVATIONS } from '../../domain/help/observations';
+import englishText from '../../i18n/locales/en/helpCards.json';
+import { getHelpCard, hasHelpCard, HELP_CARDS, OBSERVATIONS_BY_SITUATION } from './index';
 
 const cardIds = HELP_CARDS.map((card) => card.id);
 
