@@ -1,4 +1,6 @@
+import type { Situation } from '../domain/enums';
 import { HelpMemorySchema, type HelpMemory } from '../domain/schemas';
+import type { Database } from '../services/Database';
 import { defineTable } from './table';
 
 export const helpMemoriesTable = defineTable<HelpMemory>({
@@ -6,3 +8,31 @@ export const helpMemoriesTable = defineTable<HelpMemory>({
   schema: HelpMemorySchema,
   jsonColumns: ['stepIds', 'noticed'],
 });
+
+const NEWEST_FIRST = 'ORDER BY savedAt DESC, rowid DESC';
+
+export function hasHelpMemory(database: Database, id: string): boolean {
+  return helpMemoriesTable.selectRows(database, 'WHERE id = ?', [id]).length > 0;
+}
+
+/** Throws if no memory has `id`. */
+export function readHelpMemory(database: Database, id: string): HelpMemory {
+  const [memory] = helpMemoriesTable.selectRows(database, 'WHERE id = ?', [id]);
+  if (!memory) throw new Error(`Unknown Help memory id: ${id}`);
+  return memory;
+}
+
+/** Returns at most `maxCount` memories, newest first. */
+export function readLatestHelpMemories(database: Database, maxCount: number): HelpMemory[] {
+  return helpMemoriesTable.selectRows(database, `${NEWEST_FIRST} LIMIT ?`, [maxCount]);
+}
+
+/** Returns at most `maxCount` memories of `situation`, newest first. */
+export function readSituationMemories(
+  database: Database,
+  situation: Situation,
+  maxCount: number,
+): HelpMemory[] {
+  const clause = `WHERE situation = ? ${NEWEST_FIRST} LIMIT ?`;
+  return helpMemoriesTable.selectRows(database, clause, [situation, maxCount]);
+}

@@ -12,6 +12,7 @@ import { TopicsToAvoidScreen } from '../screens/carePlan/TopicsToAvoidScreen';
 import { CrisisScreen } from '../screens/help/CrisisScreen';
 import { HelpFlowScreen } from '../screens/help/HelpFlowScreen';
 import { HelpMemoryScreen } from '../screens/help/HelpMemoryScreen';
+import { PartnerWordsScreen } from '../screens/help/PartnerWordsScreen';
 import { LegalScreen } from '../screens/legal/LegalScreen';
 import { DisclaimerScreen } from '../screens/onboarding/DisclaimerScreen';
 import { ReminderSetupScreen } from '../screens/onboarding/ReminderSetupScreen';
@@ -64,6 +65,7 @@ const MAIN_ROUTES = (
     >
       <Stack.Screen name="CareItemForm" component={CareItemFormScreen} />
       <Stack.Screen name="SpecialDayForm" component={SpecialDayFormScreen} />
+      <Stack.Screen name="PartnerWords" component={PartnerWordsScreen} />
       <Stack.Screen name="Pro" component={ProScreen} />
     </Stack.Group>
     <Stack.Screen

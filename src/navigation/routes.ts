@@ -25,6 +25,7 @@ export type RootParamList = {
   CheckIn: { date: CalendarDate };
   HelpFlow: { situation: Situation; memoryId?: string };
   HelpMemory: { memoryId: string };
+  PartnerWords: undefined;
   Crisis: undefined;
   CareItemForm: { careItemId: string } | undefined;
   SpecialDays: undefined;

@@ -22,7 +22,7 @@ interface ComposeFlowOptions {
   getRandom: () => number;
 }
 
-interface RebuildFlowOptions {
+interface SavedFlowOptions {
   cards: readonly HelpCard[];
   memory: SavedFlow;
   blockedTopics: readonly Topic[];
@@ -50,10 +50,17 @@ export function composeFlow({
  * Returns the cards of `memory.stepIds` in stage order. A stage whose saved card is blocked or
  * missing from `cards` gets its first unblocked card, so the result is the same on every run.
  */
-export function rebuildFlow({ cards, memory, blockedTopics }: RebuildFlowOptions): HelpCard[] {
+export function rebuildFlow({ cards, memory, blockedTopics }: SavedFlowOptions): HelpCard[] {
   return groupUnblockedCardsByStage(cards, memory.situation, blockedTopics).map(
     (stageCards) => stageCards.find((card) => memory.stepIds.includes(card.id)) ?? stageCards[0]!,
   );
+}
+
+/** Returns the cards of `memory.stepIds` in stage order, except those blocked or not in `cards`. */
+export function listSavedCards({ cards, memory, blockedTopics }: SavedFlowOptions): HelpCard[] {
+  return groupUnblockedCardsByStage(cards, memory.situation, blockedTopics)
+    .flat()
+    .filter((card) => memory.stepIds.includes(card.id));
 }
 
 /** Returns non-empty groups in stage order. A stage with no unblocked card is omitted. */

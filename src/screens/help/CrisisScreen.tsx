@@ -1,3 +1,124 @@
-export function CrisisScreen(): null {
-  return null;
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Globe from 'lucide-react-native/icons/globe';
+import Hand from 'lucide-react-native/icons/hand';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import Phone from 'lucide-react-native/icons/phone';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useI18n } from '../../i18n/I18nContext';
+import type { RouteProps } from '../../navigation/routes';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Icon, IconBadge } from '../../ui/Icon';
+import { Screen } from '../../ui/Screen';
+import { Heading, Text } from '../../ui/Text';
+import { spacing, useColors, useIsLargeText } from '../../ui/theme/theme';
+import { StackHeader } from '../shared/headers';
+import { useRunCommand } from '../shared/useRunCommand';
+
+const HELPLINE_HOST = 'findahelpline.com';
+
+const CONCERNS = [
+  { id: 'afraid', icon: ShieldAlert, tint: 'repair' },
+  { id: 'selfHarm', icon: LifeBuoy, tint: 'listen' },
+  { id: 'harmToOthers', icon: Hand, tint: 'appreciate' },
+] as const;
+
+function IconRow({ icon, children }: PropsWithChildren<{ icon: ReactElement }>): ReactElement {
+  const isLargeText = useIsLargeText();
+  return (
+    <View style={!isLargeText && styles.row}>
+      {icon}
+      <View style={styles.texts}>{children}</View>
+    </View>
+  );
 }
+
+/** Must leave no record: it runs no command that writes. */
+export function CrisisScreen({ navigation }: RouteProps<'Crisis'>): ReactElement {
+  const { t } = useI18n();
+  const colors = useColors();
+  const runCommand = useRunCommand();
+
+  function openHelplineDirectory(): Promise<void> {
+    return runCommand(
+      ({ services }) => services.openUrl(`https://${HELPLINE_HOST}`),
+      t('common.openFailed'),
+    );
+  }
+
+  return (
+    <Screen
+      header={<StackHeader exitButton="close" />}
+      footer={
+        <Button
+          label={t('help.crisis.leave')}
+          variant="secondary"
+          onPress={() => navigation.popTo('Tabs', { screen: 'Today' })}
+        />
+      }
+    >
+      <Card backgroundColor={colors.boundary.container}>
+        <Heading>{t('help.crisis.title')}</Heading>
+        <IconRow
+          icon={
+            <IconBadge
+              icon={Phone}
+              color={colors.boundary.accent}
+              backgroundColor={colors.surface}
+            />
+          }
+        >
+          <Text weight="500">{t('help.crisis.emergency')}</Text>
+        </IconRow>
+      </Card>
+      <View style={styles.helpline}>
+        <Button
+          label={t('help.crisis.findHelpline')}
+          icon={Globe}
+          onPress={openHelplineDirectory}
+        />
+        <Text variant="label" weight="500" align="center">
+          {HELPLINE_HOST}
+        </Text>
+      </View>
+      <View style={styles.warning}>
+        <IconRow icon={<Icon icon={EyeOff} size={18} />}>
+          <Text variant="caption" isSecondary>
+            {t('help.crisis.historyWarning')}
+          </Text>
+        </IconRow>
+      </View>
+      <Card contentStyle={styles.concerns}>
+        {CONCERNS.map(({ id, icon, tint }) => (
+          <IconRow
+            key={id}
+            icon={
+              <IconBadge
+                icon={icon}
+                color={colors[tint].accent}
+                backgroundColor={colors[tint].container}
+              />
+            }
+          >
+            <Text variant="label" weight="600">
+              {t(`help.crisis.${id}.title`)}
+            </Text>
+            <Text variant="label" isSecondary>
+              {t(`help.crisis.${id}.message`)}
+            </Text>
+          </IconRow>
+        ))}
+      </Card>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md },
+  texts: { flexShrink: 1, gap: 2 },
+  helpline: { gap: spacing.xs },
+  warning: { paddingHorizontal: spacing.sm },
+  concerns: { gap: spacing.lg },
+});
