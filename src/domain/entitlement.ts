@@ -1,5 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import type { Entitlement } from './schemas';
+import { isActiveAt, type Subscription } from './subscription';
 
 const GRACE_PERIOD_MS = 3 * millisecondsInDay;
 
@@ -10,4 +11,18 @@ const GRACE_PERIOD_MS = 3 * millisecondsInDay;
 export function isProAt(entitlement: Entitlement | null, epochMs: number): boolean {
   if (!entitlement?.isPro) return false;
   return !entitlement.expiresAt || epochMs < Date.parse(entitlement.expiresAt) + GRACE_PERIOD_MS;
+}
+
+/**
+ * Returns whether a transaction's `subscription` may replace `entitlement` without a store query.
+ * One that has expired or would shorten Pro is either a replay or a refund.
+ */
+export function isCurrentTransaction(
+  subscription: Subscription,
+  entitlement: Entitlement | null,
+  epochMs: number,
+): boolean {
+  if (!isActiveAt(subscription, epochMs)) return false;
+  if (!entitlement?.isPro || !entitlement.expiresAt) return true;
+  return Date.parse(subscription.expiresAt) >= Date.parse(entitlement.expiresAt);
 }

@@ -1,0 +1,34 @@
+import Archive from 'lucide-react-native/icons/archive';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Info from 'lucide-react-native/icons/info';
+import NotebookText from 'lucide-react-native/icons/notebook-text';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Scale from 'lucide-react-native/icons/scale';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Trash from 'lucide-react-native/icons/trash';
+
+/** Each section's `key` names an entry of legal.json that has a `title` and a `text`. */
+export const LEGAL_DOCUMENTS = {
+  terms: {
+    illustration: 'care',
+    sections: [
+      { key: 'terms.scope', icon: Info, tint: 'repair' },
+      { key: 'terms.payment', icon: Sparkles, tint: 'appreciate' },
+      { key: 'terms.renewal', icon: RefreshCw, tint: 'listen' },
+      { key: 'terms.ownership', icon: NotebookText, tint: 'care' },
+      { key: 'terms.store', icon: Scale, tint: 'reconnect' },
+    ],
+  },
+  privacy: {
+    illustration: 'listen',
+    sections: [
+      { key: 'privacy.collection', icon: Smartphone, tint: 'listen' },
+      { key: 'privacy.backups', icon: Archive, tint: 'care' },
+      { key: 'privacy.discretion', icon: EyeOff, tint: 'repair' },
+      { key: 'privacy.purchases', icon: CreditCard, tint: 'appreciate' },
+      { key: 'privacy.deletion', icon: Trash, tint: 'reconnect' },
+    ],
+  },
+} as const;
