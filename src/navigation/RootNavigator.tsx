@@ -51,14 +51,17 @@ const MAIN_ROUTES = (
     <Stack.Screen name="HelpMemory" component={HelpMemoryScreen} />
     <Stack.Screen name="Crisis" component={CrisisScreen} />
     <Stack.Screen name="SpecialDays" component={SpecialDaysScreen} />
-    <Stack.Screen name="TopicsToAvoid" component={TopicsToAvoidScreen} />
     <Stack.Screen name="DayDetail" component={DayDetailScreen} />
     <Stack.Screen name="Notes" component={NotesScreen} />
     <Stack.Screen name="WeeklyReview" component={WeeklyReviewScreen} />
     <Stack.Screen name="Settings" component={SettingsScreen} />
     <Stack.Screen name="WidgetTips" component={WidgetTipsScreen} />
     <Stack.Screen name="DeleteData" component={DeleteDataScreen} />
-    <Stack.Screen name="Legal" component={LegalScreen} />
+    {/* Opened from the Pro sheet, these become modals too, provided they set no `presentation`. */}
+    <Stack.Group screenLayout={({ children }) => <ModalRouteLayout>{children}</ModalRouteLayout>}>
+      <Stack.Screen name="TopicsToAvoid" component={TopicsToAvoidScreen} />
+      <Stack.Screen name="Legal" component={LegalScreen} />
+    </Stack.Group>
     <Stack.Group
       screenOptions={{ presentation: 'modal' }}
       screenLayout={({ children }) => <ModalRouteLayout>{children}</ModalRouteLayout>}
