@@ -61,9 +61,11 @@ export const MissionSchema = v.object({
 });
 export type Mission = v.InferOutput<typeof MissionSchema>;
 
+export const MAX_EFFORT = 5;
+
 export const CheckInInputSchema = v.object({
   outcome: v.picklist(OUTCOMES),
-  effort: createIntegerSchema(1, 5),
+  effort: createIntegerSchema(1, MAX_EFFORT),
   note: createTextSchema(MAX_CHECK_IN_NOTE_LENGTH),
 });
 export type CheckInInput = v.InferOutput<typeof CheckInInputSchema>;

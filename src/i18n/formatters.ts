@@ -10,6 +10,7 @@ const OPTIONS_BY_DATE_STYLE = {
   narrowWeekday: { weekday: 'narrow' },
   month: { month: 'long' },
   shortMonth: { month: 'short' },
+  monthAndYear: { month: 'long', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 type DateStyle = keyof typeof OPTIONS_BY_DATE_STYLE;
