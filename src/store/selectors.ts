@@ -49,6 +49,12 @@ export function selectCareItem(
   return state.careItems.find(({ id }) => id === careItemId);
 }
 
+/** Returns whether the daily reminder or a monthly heads-up is on. */
+export function selectUsesNotifications(state: AppState): boolean {
+  const hasHeadsUp = state.isPro && state.specialDays.some(({ headsUp }) => headsUp);
+  return state.settings.reminderOn || hasHeadsUp;
+}
+
 export function selectCanAddCareItem(state: AppState): boolean {
   return state.careItems.length < getLimits(state.isPro).careItems;
 }

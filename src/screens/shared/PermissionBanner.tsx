@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useI18n } from '../../i18n/I18nContext';
 import type { AppState } from '../../store/AppState';
 import { useAppState } from '../../store/hooks';
+import { selectUsesNotifications } from '../../store/selectors';
 import { Banner } from '../../ui/Banner';
 import { useRunCommand } from './useRunCommand';
 
 function selectIsPermissionMissing(state: AppState): boolean {
-  const hasHeadsUp = state.isPro && state.specialDays.some(({ headsUp }) => headsUp);
-  return state.hasNotificationPermission === false && (state.settings.reminderOn || hasHeadsUp);
+  return state.hasNotificationPermission === false && selectUsesNotifications(state);
 }
 
 /** Appears while a reminder or heads-up is on but the system does not permit notifications. */
