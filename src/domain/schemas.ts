@@ -14,6 +14,7 @@ import {
 } from './enums';
 import { OBSERVATIONS } from './help/observations';
 import { MAX_KIND_WEIGHT, MIN_KIND_WEIGHT } from './learning/kindWeight';
+import { replaceUnstorableCharacters } from './storableText';
 import {
   getTextLength,
   MAX_CARE_NOTE_LENGTH,
@@ -25,6 +26,7 @@ import {
 function createTextSchema(maxLength: number): v.GenericSchema<string> {
   return v.pipe(
     v.string(),
+    v.transform(replaceUnstorableCharacters),
     v.check((text) => getTextLength(text) <= maxLength, `Text exceeds ${maxLength} graphemes`),
   );
 }
@@ -42,10 +44,18 @@ function createIntegerSchema(minimum: number, maximum: number): v.GenericSchema<
 
 const existingDateCheck = v.check((text: string) => isValid(parseISO(text)), 'Date does not exist');
 
-const IdSchema = v.pipe(v.string(), v.nonEmpty(), v.maxLength(64));
+const IdSchema = v.pipe(v.string(), v.regex(/^[\w-]{1,64}$/));
 const TopicsSchema = v.array(v.picklist(TOPICS));
 const CalendarDateSchema = v.pipe(v.string(), v.isoDate(), existingDateCheck);
-export const TimestampSchema = v.pipe(v.string(), v.isoTimestamp(), existingDateCheck);
+
+/** Outputs UTC with milliseconds, so that stored timestamps sort chronologically as strings. */
+export const TimestampSchema = v.pipe(
+  v.string(),
+  v.isoTimestamp(),
+  v.transform((text) => parseISO(text)),
+  v.date('Date does not exist'),
+  v.transform((date) => date.toISOString()),
+);
 
 export const MissionSchema = v.object({
   id: IdSchema,
