@@ -11,6 +11,7 @@ import type { Services } from './services/Services';
 import { createStore, type Store } from './store/createStore';
 import { StoreContext, useAppState } from './store/hooks';
 import { startSubscribers } from './store/subscribers/startSubscribers';
+import { IsLockedContext } from './ui/IsLockedContext';
 import { ThemeProvider } from './ui/theme/ThemeProvider';
 import { ToastProvider } from './ui/Toast';
 
@@ -48,10 +49,13 @@ function UiProviders({ i18n, children }: PropsWithChildren<{ i18n: I18n }>): Rea
 
 function AppContent(): ReactElement {
   const i18n = useAppState((state) => state.i18n);
+  const isLocked = useAppState((state) => state.isLocked);
   return (
-    <UiProviders i18n={i18n}>
-      <RootNavigator />
-    </UiProviders>
+    <IsLockedContext value={isLocked}>
+      <UiProviders i18n={i18n}>
+        <RootNavigator />
+      </UiProviders>
+    </IsLockedContext>
   );
 }
 

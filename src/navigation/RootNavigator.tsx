@@ -85,6 +85,7 @@ export function RootNavigator(): ReactElement {
   const isDark = useIsDark();
   const isMotionReduced = useReducedMotion();
   const isSetUp = useAppState((state) => state.settings.disclaimerAccepted);
+  const isLocked = useAppState((state) => state.isLocked);
   const navigationRef = useNavigationContainerRef<RootParamList>();
   useOpenTodayOnPress(navigationRef);
 
@@ -95,7 +96,11 @@ export function RootNavigator(): ReactElement {
       theme={{ ...DefaultTheme, dark: isDark, colors: { ...DefaultTheme.colors, background } }}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+        screenOptions={{
+          headerShown: false,
+          gestureEnabled: !isLocked,
+          animation: isMotionReduced ? 'none' : 'default',
+        }}
         screenLayout={({ children }) => <RouteLayout>{children}</RouteLayout>}
       >
         {isSetUp ? MAIN_ROUTES : ONBOARDING_ROUTES}

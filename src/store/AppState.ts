@@ -39,6 +39,8 @@ export interface AppState extends StoredState {
   revision: number;
   i18n: I18n;
   isLocked: boolean;
+  /** Whether the system's biometrics or passcode prompt is in progress. */
+  isAuthenticating: boolean;
   /** Null until the system has answered. */
   hasNotificationPermission: boolean | null;
 }

@@ -23,6 +23,7 @@ function readInitialState(database: Database, { clock, localization }: Services)
     revision: 0,
     i18n: createI18n(localization.getPreferences()),
     isLocked: storedState.deviceSettings.appLockOn,
+    isAuthenticating: false,
     hasNotificationPermission: null,
   };
 }

@@ -3,6 +3,7 @@ import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Modal as PaperModal, Portal } from 'react-native-paper';
 import { useI18n } from '../i18n/I18nContext';
 import { Button } from './Button';
+import { IsLockedContext } from './IsLockedContext';
 import { Heading, Text } from './Text';
 import { radius, spacing, useColors } from './theme/theme';
 import { useAnnouncement } from './useAnnouncement';
@@ -36,10 +37,11 @@ export function Dialog({
   cancelLabel,
   onCancel,
   children,
-}: DialogProps): ReactElement {
+}: DialogProps): ReactElement | null {
   const { t } = useI18n();
   const colors = useColors();
   const setIsDialogOpen = use(DialogVisibilityContext);
+  const isLocked = use(IsLockedContext);
   useAnnouncement(title);
 
   useEffect(() => {
@@ -47,6 +49,9 @@ export function Dialog({
     setIsDialogOpen?.(true);
     return () => setIsDialogOpen?.(false);
   }, [setIsDialogOpen]);
+
+  // Paper's modal would take Android's back press before the lock screen does.
+  if (isLocked) return null;
 
   return (
     <Portal>

@@ -12,6 +12,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from './Icon';
+import { IsLockedContext } from './IsLockedContext';
 import { screenStyles } from './Screen';
 import { Text } from './Text';
 import { radius, spacing, useColors } from './theme/theme';
@@ -39,13 +40,14 @@ export function useShowToast(): SetToast {
 
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null);
+  const isLocked = use(IsLockedContext);
   useAnnouncement(toast?.message);
 
   useEffect(() => {
-    if (!toast) return undefined;
+    if (!toast || isLocked) return undefined;
     const timer = setTimeout(() => setToast(null), DURATION_MS_BY_TYPE[toast.type]);
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [isLocked, toast]);
 
   return (
     <SetToastContext value={setToast}>
