@@ -1,0 +1,27 @@
+import Quote from 'lucide-react-native/icons/quote';
+import type { ReactElement } from 'react';
+import type { CalendarDate } from '../../../domain/calendar';
+import { listItemsHeardInWeek } from '../../../domain/progress/weeklyReview';
+import { useI18n } from '../../../i18n/I18nContext';
+import { useAppState, useServices } from '../../../store/hooks';
+import { QuoteCard } from '../../../ui/QuoteCard';
+import { Section } from '../../../ui/Section';
+
+export function PartnerWordsSection({
+  weekStart,
+}: {
+  weekStart: CalendarDate;
+}): ReactElement | null {
+  const { t, formatDate } = useI18n();
+  const { clock } = useServices();
+  const careItems = useAppState((state) => state.careItems);
+  const items = listItemsHeardInWeek(careItems, weekStart, clock);
+  if (items.length === 0) return null;
+  return (
+    <Section title={t('progress.review.shared')} icon={Quote}>
+      {items.map(({ id, heardOn, partnerWords }) => (
+        <QuoteCard key={id} caption={formatDate(heardOn, 'weekdayAndDate')} text={partnerWords} />
+      ))}
+    </Section>
+  );
+}
