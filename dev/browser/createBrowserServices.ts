@@ -60,7 +60,10 @@ export function createBrowserServices(query: URLSearchParams): Services {
     billing: createBrowserBilling(systemClock, readEntitlement(database), query),
     clock: systemClock,
     deviceAuthentication: {
-      authenticate: async (reason) => (confirm(reason) ? 'authenticated' : 'denied'),
+      async authenticate(reason) {
+        if (query.get('passcode') === 'none') return 'unavailable';
+        return confirm(reason) ? 'authenticated' : 'denied';
+      },
     },
     localization: {
       getPreferences: getLocalePreferences,

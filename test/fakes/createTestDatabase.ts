@@ -23,6 +23,15 @@ export async function createTestDatabase() {
     stopFailing() {
       shouldFail = () => false;
     },
+    /** Replaces the content with `bytes`, those of a database file. */
+    importBytes(bytes) {
+      const { capi, wasm } = sqlite;
+      const pointer = wasm.allocFromTypedArray(bytes);
+      const flags = capi.SQLITE_DESERIALIZE_FREEONCLOSE | capi.SQLITE_DESERIALIZE_RESIZEABLE;
+      connection.checkRc(
+        capi.sqlite3_deserialize(connection, 'main', pointer, bytes.length, bytes.length, flags),
+      );
+    },
     exportBytes: () => Buffer.from(sqlite.capi.sqlite3_js_db_export(connection)),
   };
 }
