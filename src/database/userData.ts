@@ -1,3 +1,4 @@
+import type { CalendarDate } from '../domain/calendar';
 import type { UserData } from '../domain/schemas';
 import type { Database } from '../services/Database';
 import { careItemsTable } from './careItems';
@@ -35,4 +36,26 @@ export function replaceUserData(database: Database, data: UserData): void {
   replaceRows(database, helpMemoriesTable, data.helpMemories);
   replaceRows(database, missionsTable, data.missions);
   replaceRows(database, checkInsTable, data.checkIns);
+}
+
+export type RecordCounts = Record<Exclude<keyof UserData, 'settings' | 'kindWeights'>, number>;
+
+export function countRecords(database: Database): RecordCounts {
+  return {
+    careItems: careItemsTable.countRows(database),
+    specialDays: specialDaysTable.countRows(database),
+    helpMemories: helpMemoriesTable.countRows(database),
+    missions: missionsTable.countRows(database),
+    checkIns: checkInsTable.countRows(database),
+  };
+}
+
+/** Returns whether at least `minCount` missions are dated after `date`. Null counts all of them. */
+export function hasMissionsAfter(
+  database: Database,
+  date: CalendarDate | null,
+  minCount: number,
+): boolean {
+  const sql = 'SELECT date FROM missions WHERE date > ? LIMIT ?';
+  return database.execute(sql, [date ?? '', minCount]).length === minCount;
 }
