@@ -26,7 +26,8 @@ export async function createTestDatabase() {
     /** Replaces the content with `bytes`, those of a database file. */
     importBytes(bytes) {
       const { capi, wasm } = sqlite;
-      const pointer = wasm.allocFromTypedArray(bytes);
+      const pointer = wasm.alloc(bytes.length);
+      wasm.heap8u().set(bytes, pointer);
       const flags = capi.SQLITE_DESERIALIZE_FREEONCLOSE | capi.SQLITE_DESERIALIZE_RESIZEABLE;
       connection.checkRc(
         capi.sqlite3_deserialize(connection, 'main', pointer, bytes.length, bytes.length, flags),
