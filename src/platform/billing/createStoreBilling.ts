@@ -6,6 +6,7 @@ import {
   getPendingTransactionsIOS,
   initConnection,
   isUserCancelledError,
+  purchaseErrorListener,
   purchaseUpdatedListener,
   restorePurchases,
 } from 'react-native-iap';
@@ -85,12 +86,17 @@ export function createStoreBilling(clock: Clock): Billing {
     },
 
     onTransaction(listener) {
-      const registration = purchaseUpdatedListener((purchase) => {
+      const updateRegistration = purchaseUpdatedListener((purchase) => {
         const subscription = convertPurchase(purchase, clock);
         if (subscription) listener(subscription);
         finishPurchase(purchase);
       });
-      return () => registration.remove();
+      // Without a listener, the library buffers errors and delivers them to the next purchase.
+      const errorRegistration = purchaseErrorListener(() => undefined);
+      return () => {
+        updateRegistration.remove();
+        errorRegistration.remove();
+      };
     },
 
     async openSubscriptionManagement(productId) {

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useI18n } from '../../i18n/I18nContext';
 import { useRootNavigation } from '../../navigation/routes';
@@ -17,14 +17,18 @@ interface ProLayoutProps {
   children: ReactNode;
 }
 
-/** The frame of every state of the Pro sheet. The artwork shrinks before the content scrolls. */
+/** A taller frame would crop the sides of the landscape. */
+const MIN_ARTWORK_ASPECT_RATIO = 1.65;
+
+/** The frame of the Pro sheet. The artwork shrinks before the content scrolls. */
 export function ProLayout({ title, message, footer, children }: ProLayoutProps): ReactElement {
   const { t } = useI18n();
   const navigation = useRootNavigation();
-  const insets = useSafeAreaInsets();
+  const paddingTop = useSafeAreaInsets().top + spacing.md;
+  const maxHeight = useWindowDimensions().width / MIN_ARTWORK_ASPECT_RATIO;
   return (
     <Screen layout="fullBleed" isScrollable={false} footer={footer}>
-      <View style={[styles.artwork, { paddingTop: insets.top + spacing.md }]}>
+      <View style={[styles.artwork, { paddingTop, maxHeight }]}>
         <Illustration kind="appreciate" style={StyleSheet.absoluteFill} />
         <IconButton icon={X} label={t('common.close')} onPress={navigation.goBack} />
       </View>
@@ -45,7 +49,6 @@ export function ProLayout({ title, message, footer, children }: ProLayoutProps):
 const styles = StyleSheet.create({
   artwork: {
     flexGrow: 20,
-    maxHeight: 520,
     alignItems: 'flex-end',
     paddingHorizontal: spacing.xl,
     paddingBottom: spacing.md,

@@ -3,9 +3,11 @@ import { useI18n } from '../../i18n/I18nContext';
 import { requestHeadsUpPermission } from '../../store/commands/billing';
 import { useStore } from '../../store/hooks';
 import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { IllustratedMessage } from '../../ui/IllustratedMessage';
+import { Screen } from '../../ui/Screen';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { BenefitList } from './BenefitList';
-import { ProLayout } from './ProLayout';
 
 export function UpgradeSuccess({ onContinue }: { onContinue(): void }): ReactElement {
   const { t } = useI18n();
@@ -19,12 +21,17 @@ export function UpgradeSuccess({ onContinue }: { onContinue(): void }): ReactEle
   }, [store]);
 
   return (
-    <ProLayout
-      title={title}
-      message={t('pro.success.message')}
-      footer={<Button label={t('common.continue')} onPress={onContinue} />}
-    >
-      <BenefitList />
-    </ProLayout>
+    <Screen footer={<Button label={t('common.continue')} onPress={onContinue} />}>
+      <IllustratedMessage
+        illustration="appreciate"
+        size="large"
+        title={title}
+        message={t('pro.success.message')}
+      >
+        <Card>
+          <BenefitList />
+        </Card>
+      </IllustratedMessage>
+    </Screen>
   );
 }

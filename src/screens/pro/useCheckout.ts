@@ -37,10 +37,10 @@ export function useCheckout(): Checkout {
   const selectedId = products.some(({ id }) => id === preferredId) ? preferredId : products[0]?.id;
 
   /** Without prices, it only loads them: a purchase never starts before its price was shown. */
-  async function purchaseSelectedProduct(store: Store): Promise<PurchaseStatus> {
+  async function purchaseSelectedProduct(store: Store): Promise<PurchaseStatus | null> {
     if (selectedId) return purchasePro(store, selectedId);
     const { status } = await reloadProducts();
-    return status === 'loaded' ? 'cancelled' : status;
+    return status === 'loaded' ? null : status;
   }
 
   async function runAction(action: CheckoutAction): Promise<void> {
@@ -49,7 +49,8 @@ export function useCheckout(): Checkout {
     setAttempt({ action, status: 'running' });
     await runCommand(async (store) => {
       const status = await command(store);
-      if (status !== 'granted' && status !== 'cancelled') finishedAttempt = { action, status };
+      if (status === null || status === 'granted' || status === 'cancelled') return;
+      finishedAttempt = { action, status };
     });
     setAttempt(finishedAttempt);
   }
