@@ -8,11 +8,11 @@ interface DiscardGuard {
   /** Render it anywhere in the form. */
   discardDialog: ReactElement | null;
   /**
-   * Runs `write`, then `exit` (by default, going back) without asking. If `write` throws, the form
-   * stays open and guarded. Once it has succeeded, further calls do nothing, so a double tap saves
-   * once.
+   * Runs `write`, then `exit` (by default, going back) without asking. If `write` throws or returns
+   * false, the form stays open and guarded. Once it has succeeded, further calls do nothing, so a
+   * double tap saves once.
    */
-  submitForm(write: () => void, exit?: () => void): void;
+  submitForm(write: () => boolean | void, exit?: () => void): void;
 }
 
 /** Asks before any navigation, gesture or system back removes a form with `hasUnsavedChanges`. */
@@ -41,7 +41,7 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
     ),
     submitForm(write, exit = navigation.goBack) {
       if (isSubmittedRef.current) return;
-      write();
+      if (write() === false) return;
       isSubmittedRef.current = true;
       exit();
     },
