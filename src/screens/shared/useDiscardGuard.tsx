@@ -13,6 +13,8 @@ interface DiscardGuard {
    * double tap saves once.
    */
   submitForm(write: () => boolean | void, exit?: () => void): void;
+  /** Goes back without asking, as after deleting the form's record. */
+  closeForm(): void;
 }
 
 /** Asks before any navigation, gesture or system back removes a form with `hasUnsavedChanges`. */
@@ -27,6 +29,13 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
     else setBlockedAction(data.action);
   });
 
+  function submitForm(write: () => boolean | void, exit: () => void = navigation.goBack): void {
+    if (isSubmittedRef.current) return;
+    if (write() === false) return;
+    isSubmittedRef.current = true;
+    exit();
+  }
+
   return {
     discardDialog: blockedAction && (
       <Dialog
@@ -39,11 +48,7 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
         onCancel={() => setBlockedAction(null)}
       />
     ),
-    submitForm(write, exit = navigation.goBack) {
-      if (isSubmittedRef.current) return;
-      if (write() === false) return;
-      isSubmittedRef.current = true;
-      exit();
-    },
+    submitForm,
+    closeForm: () => submitForm(() => true),
   };
 }
