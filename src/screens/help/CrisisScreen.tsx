@@ -1,8 +1,7 @@
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import Globe from 'lucide-react-native/icons/globe';
 import Hand from 'lucide-react-native/icons/hand';
+import History from 'lucide-react-native/icons/history';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
-import Phone from 'lucide-react-native/icons/phone';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +9,7 @@ import { useI18n } from '../../i18n/I18nContext';
 import type { RouteProps } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { HeroCard } from '../../ui/HeroCard';
 import { Icon, IconBadge } from '../../ui/Icon';
 import { Screen } from '../../ui/Screen';
 import { Heading, Text } from '../../ui/Text';
@@ -50,7 +50,7 @@ export function CrisisScreen({ navigation }: RouteProps<'Crisis'>): ReactElement
 
   return (
     <Screen
-      header={<StackHeader exitButton="close" />}
+      header={<StackHeader title={t('common.tabs.help')} exitButton="close" />}
       footer={
         <Button
           label={t('help.crisis.leave')}
@@ -59,37 +59,20 @@ export function CrisisScreen({ navigation }: RouteProps<'Crisis'>): ReactElement
         />
       }
     >
-      <Card backgroundColor={colors.boundary.container}>
-        <Heading>{t('help.crisis.title')}</Heading>
-        <IconRow
-          icon={
-            <IconBadge
-              icon={Phone}
-              color={colors.boundary.accent}
-              backgroundColor={colors.surface}
-            />
-          }
-        >
+      <HeroCard kind="listen">
+        <View style={styles.texts}>
+          <Heading>{t('help.crisis.title')}</Heading>
           <Text weight="500">{t('help.crisis.emergency')}</Text>
-        </IconRow>
-      </Card>
-      <View style={styles.helpline}>
+        </View>
         <Button
           label={t('help.crisis.findHelpline')}
           icon={Globe}
           onPress={openHelplineDirectory}
         />
-        <Text variant="label" weight="500" align="center">
-          {HELPLINE_HOST}
-        </Text>
-      </View>
-      <View style={styles.warning}>
-        <IconRow icon={<Icon icon={EyeOff} size={18} />}>
-          <Text variant="caption" isSecondary>
-            {t('help.crisis.historyWarning')}
-          </Text>
+        <IconRow icon={<Icon icon={History} size={18} color={colors.listen.accent} />}>
+          <Text variant="caption">{t('help.crisis.historyWarning', { host: HELPLINE_HOST })}</Text>
         </IconRow>
-      </View>
+      </HeroCard>
       <Card contentStyle={styles.concerns}>
         {CONCERNS.map(({ id, icon, tint }) => (
           <IconRow
@@ -117,8 +100,6 @@ export function CrisisScreen({ navigation }: RouteProps<'Crisis'>): ReactElement
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
-  texts: { flexShrink: 1, gap: 2 },
-  helpline: { gap: spacing.xs },
-  warning: { paddingHorizontal: spacing.sm },
+  texts: { flexShrink: 1, gap: spacing.xs },
   concerns: { gap: spacing.lg },
 });

@@ -38,6 +38,7 @@ export function HelpMemoryScreen({ navigation, route }: RouteProps<'HelpMemory'>
   const { accent } = useColors()[tint];
 
   function deleteMemory(): void {
+    setIsConfirmingDelete(false);
     deleteHelpMemory(store, memoryId);
     showToast({ type: 'success', message: t('help.memory.deleted') });
     navigation.popTo('Tabs');
@@ -91,4 +92,4 @@ export function HelpMemoryScreen({ navigation, route }: RouteProps<'HelpMemory'>
   );
 }
 
-const styles = StyleSheet.create({ hero: { minHeight: 340 } });
+const styles = StyleSheet.create({ hero: { minHeight: 370 } });

@@ -7,10 +7,10 @@ import { useI18n } from '../../i18n/I18nContext';
 import type { RouteProps } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { IllustratedMessage } from '../../ui/IllustratedMessage';
+import { HeroCard } from '../../ui/HeroCard';
 import { Screen, screenStyles } from '../../ui/Screen';
 import { SectionHeader } from '../../ui/Section';
-import { Text } from '../../ui/Text';
+import { Heading, Text } from '../../ui/Text';
 import { spacing, useColors } from '../../ui/theme/theme';
 import { StackHeader } from '../shared/headers';
 import { usePartnerWords } from './usePartnerWords';
@@ -48,12 +48,15 @@ export function PartnerWordsScreen({ navigation }: RouteProps<'PartnerWords'>): 
         renderItem={({ item }) => <PartnerQuote careItem={item} />}
         stickySectionHeadersEnabled={false}
         contentContainerStyle={[screenStyles.content, styles.content]}
+        ListHeaderComponentStyle={styles.hero}
         ListHeaderComponent={
-          <IllustratedMessage illustration="reconnect" title={t('help.partnerWords.message')} />
+          <HeroCard kind="care">
+            <Heading>{t('help.partnerWords.message')}</Heading>
+          </HeroCard>
         }
       />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: spacing.sm } });
+const styles = StyleSheet.create({ content: { gap: spacing.sm }, hero: { flexGrow: 1 } });
