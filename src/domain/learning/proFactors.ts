@@ -18,28 +18,44 @@ export const NEUTRAL_FACTORS: LearningFactors = {
   isDemandingWeekday: false,
 };
 
+/** Every mean starts from this many average check-ins, so that a few real ones move it little. */
 const PRIOR_CHECK_IN_COUNT = 4;
-const OUTCOME_SENSITIVITY = 5;
-const EFFORT_SENSITIVITY = 3;
+/** A kind that goes well 10 percentage points more often than average gains a factor of e. */
+const OUTCOME_SENSITIVITY = 10;
+/** Bounds the factor and its inverse. Every kind stays in rotation, so a change can be noticed. */
+const MAX_KIND_FACTOR = 2;
+/** Each 0.1 of extra felt effort on a weekday costs a prompt a factor of e per effort level. */
+const EFFORT_SENSITIVITY = 10;
+/** An easy weekday favors demanding prompts only mildly. */
+const MIN_EFFORT_EXCESS = -0.1;
 const DEMANDING_EFFORT_EXCESS = 0.3;
 
-function listCheckIns(history: readonly DayRecord[]): CheckIn[] {
-  return history.map(({ checkIn }) => checkIn).filter((checkIn) => checkIn !== null);
+function listValues(
+  history: readonly DayRecord[],
+  getValue: (checkIn: CheckIn) => number,
+): number[] {
+  return history
+    .map(({ checkIn }) => checkIn)
+    .filter((checkIn) => checkIn !== null)
+    .map(getValue);
 }
 
-/** Returns the mean of `sample` minus that of `population`, shrunk toward 0 for a small sample. */
-function getShrunkExcess(sample: number[], population: number[]): number {
-  const mean = population.reduce((sum, value) => sum + value, 0) / Math.max(1, population.length);
-  const excessSum = sample.reduce((sum, value) => sum + value - mean, 0);
-  return excessSum / (sample.length + PRIOR_CHECK_IN_COUNT);
+function getSuccess({ outcome }: CheckIn): number {
+  return outcome === 'well' ? 1 : 0;
 }
 
-function listSuccesses(history: readonly DayRecord[]): number[] {
-  return listCheckIns(history).map(({ outcome }) => (outcome === 'well' ? 1 : 0));
+function getEffort({ effort }: CheckIn): number {
+  return effort;
 }
 
-function listEfforts(history: readonly DayRecord[]): number[] {
-  return listCheckIns(history).map(({ effort }) => effort);
+function getMean(values: number[]): number {
+  return values.reduce((sum, value) => sum + value, 0) / Math.max(1, values.length);
+}
+
+/** Returns how far the mean of `values` lies above `overallMean`, shrunk toward 0 when they are few. */
+function getShrunkExcess(values: number[], overallMean: number): number {
+  const confidence = values.length / (values.length + PRIOR_CHECK_IN_COUNT);
+  return confidence * (getMean(values) - overallMean);
 }
 
 /** Derives Pro's factors for `date` from the check-ins in `history`. */
@@ -47,16 +63,21 @@ export function computeProFactors(
   history: readonly DayRecord[],
   date: CalendarDate,
 ): LearningFactors {
+  const successRate = getMean(listValues(history, getSuccess));
+  const meanEffort = getMean(listValues(history, getEffort));
   const weekday = getWeekday(date);
   const weekdayHistory = history.filter(({ mission }) => getWeekday(mission.date) === weekday);
-  const effortExcess = getShrunkExcess(listEfforts(weekdayHistory), listEfforts(history));
-  const successes = listSuccesses(history);
+  const effortExcess = getShrunkExcess(listValues(weekdayHistory, getEffort), meanEffort);
+
   return {
     getKindFactor(kind) {
       const kindHistory = history.filter(({ mission }) => mission.kind === kind);
-      return Math.exp(OUTCOME_SENSITIVITY * getShrunkExcess(listSuccesses(kindHistory), successes));
+      const successExcess = getShrunkExcess(listValues(kindHistory, getSuccess), successRate);
+      const factor = Math.exp(OUTCOME_SENSITIVITY * successExcess);
+      return Math.min(MAX_KIND_FACTOR, Math.max(1 / MAX_KIND_FACTOR, factor));
     },
-    getEffortFactor: (effortLevel) => Math.exp(-EFFORT_SENSITIVITY * effortExcess * effortLevel),
+    getEffortFactor: (effortLevel) =>
+      Math.exp(-EFFORT_SENSITIVITY * Math.max(MIN_EFFORT_EXCESS, effortExcess) * effortLevel),
     isDemandingWeekday: effortExcess >= DEMANDING_EFFORT_EXCESS,
   };
 }
