@@ -36,7 +36,6 @@ export const test = baseTest.extend({
     const pageFaults = recordPageFaults(page, baseURL);
     const { t } = createI18n({ languageTags: [locale], regionCode: 'GB', uses24HourClock: true });
     await page.clock.setSystemTime(NOW);
-    await emulateSafeArea(page);
 
     const pressRole = (role, name) => page.getByRole(role, { name, exact: true }).last().click();
 
@@ -56,6 +55,7 @@ export const test = baseTest.extend({
 
       /** `parameters` are the preview's query parameters, such as `{ scenario: 'pro-year' }`. */
       async openPreview(parameters = {}) {
+        await emulateSafeArea(page);
         await page.goto(`/?${new URLSearchParams({ ...parameters, fontScale })}`);
         await page.getByRole('heading').first().waitFor({ timeout: 90_000 });
       },

@@ -25,7 +25,8 @@ function matchLocale(languageTag: string): Locale | undefined {
 export function resolveLocale(languageTags: readonly string[]): ResolvedLocale {
   for (const languageTag of languageTags) {
     const locale = matchLocale(languageTag);
-    if (locale) return { locale, formatTag: languageTag };
+    // Extensions such as `-u-ca-islamic` are removed, because all dates are Gregorian.
+    if (locale) return { locale, formatTag: languageTag.replace(/-u-.*/, '') };
   }
   return { locale: 'en', formatTag: 'en' };
 }
