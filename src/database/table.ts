@@ -1,5 +1,8 @@
 import type { Database, SqlRow, SqlValue } from '../services/Database';
 
+/** Compiling a statement costs more than running it. SQLite accepts 32,766 parameters in one. */
+const INSERT_BATCH_SIZE = 200;
+
 type Column<Entity> = keyof Entity & string;
 
 interface TableDefinition<Entity> {
@@ -15,6 +18,7 @@ interface TableDefinition<Entity> {
 export interface Table<Entity> {
   /** `clause` is the SQL after `FROM <table>`. The default returns all rows in insertion order. */
   selectRows(database: Database, clause?: string, parameters?: SqlValue[]): Entity[];
+  insertRows(database: Database, entities: readonly Entity[]): void;
   /** Inserts `entity`, or updates the row that has its primary key. */
   upsertRow(database: Database, entity: Entity): void;
   deleteRow(database: Database, key: string): void;
@@ -36,9 +40,10 @@ export function defineTable<Entity>({
     columns.map(formatColumn).join(', ');
 
   const selectSql = `SELECT ${joinColumns((column) => `${name}."${column}"`)} FROM ${name}`;
+  const insertSql = `INSERT INTO ${name} (${joinColumns((column) => `"${column}"`)}) VALUES`;
+  const rowPlaceholder = `(${joinColumns(() => '?')})`;
   const upsertSql = `
-    INSERT INTO ${name} (${joinColumns((column) => `"${column}"`)})
-    VALUES (${joinColumns(() => '?')})
+    ${insertSql} ${rowPlaceholder}
     ON CONFLICT (${keyColumn})
     DO UPDATE SET ${joinColumns((column) => `"${column}" = excluded."${column}"`)}`;
 
@@ -46,6 +51,10 @@ export function defineTable<Entity>({
     if (jsonColumns.includes(column)) return JSON.stringify(entity[column]);
     if (booleanColumns.includes(column)) return entity[column] ? 1 : 0;
     return entity[column] as SqlValue;
+  }
+
+  function encodeRow(entity: Entity): SqlValue[] {
+    return columns.map((column) => encodeColumn(entity, column));
   }
 
   function decodeRow(row: SqlRow): Entity {
@@ -59,9 +68,15 @@ export function defineTable<Entity>({
     selectRows(database, clause = 'ORDER BY rowid', parameters = []) {
       return database.execute(`${selectSql} ${clause}`, parameters).map(decodeRow);
     },
+    insertRows(database, entities) {
+      for (let offset = 0; offset < entities.length; offset += INSERT_BATCH_SIZE) {
+        const batch = entities.slice(offset, offset + INSERT_BATCH_SIZE);
+        const placeholders = batch.map(() => rowPlaceholder).join(', ');
+        database.execute(`${insertSql} ${placeholders}`, batch.flatMap(encodeRow));
+      }
+    },
     upsertRow(database, entity) {
-      const values = columns.map((column) => encodeColumn(entity, column));
-      database.execute(upsertSql, values);
+      database.execute(upsertSql, encodeRow(entity));
     },
     deleteRow(database, key) {
       database.execute(`DELETE FROM ${name} WHERE ${keyColumn} = ?`, [key]);

@@ -24,7 +24,7 @@ export function readUserData(database: Database): UserData {
 
 function replaceRows<Entity>(database: Database, table: Table<Entity>, entities: Entity[]): void {
   table.deleteAllRows(database);
-  for (const entity of entities) table.upsertRow(database, entity);
+  table.insertRows(database, entities);
 }
 
 /** Replaces every user record with `data`, referenced tables first. Call it in a transaction. */
