@@ -1,12 +1,13 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Chip as PaperChip } from 'react-native-paper';
 import { Icon } from './Icon';
 import { MAX_FONT_SCALE } from './theme/fontScale';
 import { radius } from './theme/theme';
 import { useSelectionColors } from './theme/useSelectionColors';
 import { useTextStyle } from './theme/useTextStyle';
+import { Touchable } from './Touchable';
 
 interface ChipProps {
   label: string;
@@ -14,27 +15,37 @@ interface ChipProps {
   onPress(): void;
 }
 
-/** A one-line toggle in a multiple-choice group. */
+/** A one-line checkbox. Paper's chip only draws it, because it cannot report a checked state. */
 export function Chip({ label, isSelected, onPress }: ChipProps): ReactElement {
   const { color, ...containerColors } = useSelectionColors(isSelected);
   const textStyle = useTextStyle('label');
   const renderCheck = (): ReactElement => <Icon icon={Check} size={18} color={color} />;
   return (
-    <PaperChip
-      accessibilityLabel={label}
-      selected={isSelected}
-      icon={isSelected ? renderCheck : undefined}
+    <Touchable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={isSelected}
       onPress={() => onPress()}
-      maxFontSizeMultiplier={MAX_FONT_SCALE.chip}
-      style={[styles.chip, containerColors]}
-      textStyle={[textStyle, styles.label, { color }]}
+      style={styles.target}
     >
-      {label}
-    </PaperChip>
+      <View aria-hidden style={styles.drawing}>
+        <PaperChip
+          selected={isSelected}
+          icon={isSelected ? renderCheck : undefined}
+          maxFontSizeMultiplier={MAX_FONT_SCALE.chip}
+          style={[styles.chip, containerColors]}
+          textStyle={[textStyle, styles.label, { color }]}
+        >
+          {label}
+        </PaperChip>
+      </View>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  chip: { borderRadius: radius.hero, borderWidth: 1.5, maxWidth: '100%' },
-  label: { marginVertical: 14, letterSpacing: 0 },
+  target: { borderRadius: radius.hero, maxWidth: '100%' },
+  drawing: { pointerEvents: 'none' },
+  chip: { borderRadius: radius.hero, borderWidth: 1.5 },
+  label: { marginVertical: 13, letterSpacing: 0, fontFamily: 'System' },
 });
