@@ -4,8 +4,8 @@ import type { Clock } from '../domain/clock';
 import type { Billing } from '../services/Billing';
 import type { Services } from '../services/Services';
 import { appLifecycle } from './appLifecycle';
-import { backupFiles } from './backupFiles';
 import { clock } from './clock';
+import { createBackupFiles } from './createBackupFiles';
 import { createNotifications } from './createNotifications';
 import { AndroidDateTimePicker } from './dateTimePicker/AndroidDateTimePicker';
 import { IosDateTimePicker } from './dateTimePicker/IosDateTimePicker';
@@ -14,14 +14,18 @@ import { localization } from './localization';
 import { openDatabase } from './openDatabase';
 import { widget } from './widget';
 
+function logError(error: unknown): void {
+  console.warn(error);
+}
+
 export function createPhoneServices(createBilling: (clock: Clock) => Billing): Services {
   return {
     openDatabase,
     openUrl: (url) => Linking.openURL(url),
     playHaptic: () => trigger('impactLight'),
-    logError: (error) => console.warn(error),
+    logError,
     appLifecycle,
-    backupFiles,
+    backupFiles: createBackupFiles(logError),
     billing: createBilling(clock),
     clock,
     deviceAuthentication,
