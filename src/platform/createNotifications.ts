@@ -13,8 +13,11 @@ import type { Notifications, ScheduledNotification } from '../services/Notificat
 /** The library throws for a timestamp that has passed by the time it validates it. */
 const MIN_LEAD_TIME_MS = 1000;
 
-function isAuthorized({ authorizationStatus }: NotificationSettings): boolean {
-  return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+/** An Android app stays authorized when the user blocks its channels. iOS has no channels. */
+async function canNotify({ authorizationStatus }: NotificationSettings): Promise<boolean> {
+  if (authorizationStatus < AuthorizationStatus.AUTHORIZED) return false;
+  const channels = await notifyKit.getChannels();
+  return channels.length === 0 || channels.some(({ blocked }) => !blocked);
 }
 
 async function scheduleNotification(notification: ScheduledNotification): Promise<void> {
@@ -52,9 +55,8 @@ export function createNotifications(): Notifications {
   notifyKit.onBackgroundEvent(handleEvent);
 
   return {
-    hasPermission: async () => isAuthorized(await notifyKit.getNotificationSettings()),
-    requestPermission: async () =>
-      isAuthorized(await notifyKit.requestPermission({ badge: false })),
+    hasPermission: async () => canNotify(await notifyKit.getNotificationSettings()),
+    requestPermission: async () => canNotify(await notifyKit.requestPermission({ badge: false })),
     async replaceSchedule(notifications) {
       await notifyKit.cancelTriggerNotifications();
       for (const notification of notifications) await scheduleNotification(notification);
