@@ -12,7 +12,9 @@ export function AndroidDateTimePicker({
   onCancel,
 }: DateTimePickerProps): null {
   const { uses24HourClock } = useI18n().preferences;
-  const confirmDate = useEffectEvent((date: Date) => onConfirm(formatPickedValue(mode, date)));
+  const confirmDate = useEffectEvent((date: Date) =>
+    onConfirm(formatPickedValue(mode, date, maximumDate)),
+  );
   const cancelPicker = useEffectEvent(onCancel);
 
   useEffect(() => {
@@ -21,6 +23,7 @@ export function AndroidDateTimePicker({
       is24Hour: uses24HourClock,
       onValueChange: (_event, date) => confirmDate(date),
       onDismiss: () => cancelPicker(),
+      onError: () => cancelPicker(),
     });
     return () => void DateTimePickerAndroid.dismiss(mode);
   }, [maximumDate, mode, uses24HourClock, value]);

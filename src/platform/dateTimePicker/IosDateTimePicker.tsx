@@ -28,4 +28,5 @@ export function IosDateTimePicker(props: DateTimePickerProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ wheels: { alignSelf: 'center' } });
+// The wheels' intrinsic width exceeds the dialog's content width on a narrow phone.
+const styles = StyleSheet.create({ wheels: { alignSelf: 'center', maxWidth: '100%' } });

@@ -14,3 +14,7 @@ test('a time that is displayed with Arabic digits is returned with ASCII digits'
   expect(createFormatters('ar-EG', true).formatTime(time)).toBe('٢٠:٣٠');
   expect(time).toBe('20:30');
 });
+
+test('a date after maximumDate is clamped to it', () => {
+  expect(formatPickedValue('date', new Date('2027-01-10T12:00Z'), '2027-01-09')).toBe('2027-01-09');
+});

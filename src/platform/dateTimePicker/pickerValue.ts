@@ -19,8 +19,13 @@ export function getPickerOptions(mode: Mode, value: string, maximumDate?: string
   };
 }
 
-/** Returns the picked `date` as `YYYY-MM-DD` or `HH:mm`. */
-export function formatPickedValue(mode: Mode, date: Date): string {
+/**
+ * Returns the picked `date` as `YYYY-MM-DD` or `HH:mm`. A date is clamped to `maximumDate`, because
+ * Android applies that limit in the device's zone, which east of UTC enables one more day.
+ */
+export function formatPickedValue(mode: Mode, date: Date, maximumDate?: string): string {
   const timestamp = date.toISOString();
-  return mode === 'date' ? timestamp.slice(0, 10) : timestamp.slice(11, 16);
+  if (mode === 'time') return timestamp.slice(11, 16);
+  const pickedDate = timestamp.slice(0, 10);
+  return maximumDate && pickedDate > maximumDate ? maximumDate : pickedDate;
 }
