@@ -16,7 +16,7 @@ function listTextColorPairs(colors) {
       backgrounds.map((background) => [text, background]),
     ),
     ...tints.map(({ accent, container }) => [accent, container]),
-    ...tints.map(({ fill }) => [colors.text, fill]),
+    ...KINDS.map((kind) => [colors.text, colors[kind].fill]),
     [colors.onPrimary, colors.primary],
     [colors.textSecondary, colors.divider],
   ];
