@@ -8,6 +8,7 @@ const MAX_SCALE_BY_SELECTOR = {
   '[role=tab]': MAX_FONT_SCALE.tabLabel,
   '[data-testid=chip]': MAX_FONT_SCALE.chip,
   '[data-testid=chart]': MAX_FONT_SCALE.chartLabel,
+  '[data-testid=illustration]': MAX_FONT_SCALE.illustration,
 };
 
 /** Imitates the phone's text size setting. Takes effect in Chromium's mobile emulation only. */

@@ -9,7 +9,8 @@ import { Icon, IconBadge } from '../../ui/Icon';
 import { Illustration } from '../../ui/illustrations/Illustration';
 import { ICON_BY_KIND } from '../../ui/kinds';
 import { Text } from '../../ui/Text';
-import { radius, spacing, useColors } from '../../ui/theme/theme';
+import { MAX_FONT_SCALE } from '../../ui/theme/fontScale';
+import { radius, spacing, useColors, useIsDark } from '../../ui/theme/theme';
 
 const APP_ICON_TINT_ROWS = [
   ['appreciate', 'repair'],
@@ -26,11 +27,16 @@ function MediumWidget(): ReactElement {
       <View style={styles.widgetContent}>
         <View style={styles.kindLabel}>
           <Icon icon={ICON_BY_KIND[kind]} size={16} color={accent} />
-          <Text variant="caption" weight="600" color={accent} maxFontSizeMultiplier={1}>
+          <Text
+            variant="caption"
+            weight="600"
+            color={accent}
+            maxFontSizeMultiplier={MAX_FONT_SCALE.illustration}
+          >
             {t(`common.kinds.${kind}`)}
           </Text>
         </View>
-        <Text variant="quote" maxFontSizeMultiplier={1}>
+        <Text variant="quote" maxFontSizeMultiplier={MAX_FONT_SCALE.illustration}>
           {t(`prompts.${promptId}.widgetText`)}
         </Text>
       </View>
@@ -43,7 +49,7 @@ function SmallWidget(): ReactElement {
   const { t } = useI18n();
   const colors = useColors();
   return (
-    <View style={[styles.widget, styles.cell, { backgroundColor: colors.background }]}>
+    <View style={[styles.widget, styles.smallWidget, { backgroundColor: colors.background }]}>
       <View style={styles.widgetContent}>
         <IconBadge
           icon={Check}
@@ -51,7 +57,7 @@ function SmallWidget(): ReactElement {
           color={colors.onPrimary}
           backgroundColor={colors.primary}
         />
-        <Text variant="quote" maxFontSizeMultiplier={1}>
+        <Text variant="quote" maxFontSizeMultiplier={MAX_FONT_SCALE.illustration}>
           {t('today.done.title')}
         </Text>
       </View>
@@ -62,12 +68,13 @@ function SmallWidget(): ReactElement {
 /** A decorative home screen with both widget sizes. Its text does not scale. */
 export function HomeScreenIllustration({ appIconRadius }: { appIconRadius: number }): ReactElement {
   const colors = useColors();
+  const backgroundColor = useIsDark() ? colors.divider : colors.outline;
   return (
-    <View aria-hidden style={[styles.wallpaper, { backgroundColor: colors.outline }]}>
+    <View aria-hidden testID="illustration" style={[styles.wallpaper, { backgroundColor }]}>
       <MediumWidget />
       <View style={styles.row}>
         <SmallWidget />
-        <View style={[styles.cell, styles.appIconGrid]}>
+        <View style={styles.appIconGrid}>
           {APP_ICON_TINT_ROWS.map((tints, rowIndex) => (
             <View key={rowIndex} style={styles.appIconRow}>
               {tints.map((tint) => (
@@ -90,12 +97,12 @@ export function HomeScreenIllustration({ appIconRadius }: { appIconRadius: numbe
 const styles = StyleSheet.create({
   wallpaper: { gap: spacing.lg, padding: spacing.xl, borderRadius: radius.hero },
   row: { flexDirection: 'row', gap: spacing.lg },
-  cell: { flex: 1 },
   widget: { flexDirection: 'row', minHeight: 132, borderRadius: radius.card, overflow: 'hidden' },
+  smallWidget: { flex: 1, minWidth: 132 },
   widgetContent: { flex: 1, justifyContent: 'space-between', gap: spacing.sm, padding: spacing.lg },
   kindLabel: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   artwork: { width: '36%' },
-  appIconGrid: { justifyContent: 'space-around' },
+  appIconGrid: { flex: 1, justifyContent: 'space-around' },
   appIconRow: { flexDirection: 'row', justifyContent: 'space-around' },
-  appIcon: { width: 48, height: 48 },
+  appIcon: { width: '38%', maxWidth: 48, aspectRatio: 1 },
 });

@@ -4,4 +4,5 @@ export const MAX_FONT_SCALE = {
   chip: 1.5,
   tabLabel: 1.1,
   chartLabel: 1.2,
+  illustration: 1,
 };
