@@ -1,11 +1,6 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { test } from '../support/fixtures';
-import {
-  BACKUP_FIXTURE_PATH,
-  createFile,
-  openSettings,
-  pickBackupFile,
-} from '../support/settingsFlows';
+import { BACKUP_FIXTURE_PATH, openSettings, pickBackupFile } from '../support/settingsFlows';
 
 test('export', async ({ app }) => {
   await openSettings(app);
@@ -26,7 +21,7 @@ test('import @main', async ({ app, page }) => {
   await app.captureScreen('backup-imported');
 });
 
-test('refused files', async ({ app, page }) => {
+test('refused files', async ({ app, page }, testInfo) => {
   const fixtureText = readFileSync(BACKUP_FIXTURE_PATH, 'utf8');
   const textByFault = {
     damaged: fixtureText.slice(0, 500),
@@ -38,7 +33,9 @@ test('refused files', async ({ app, page }) => {
   };
   await openSettings(app);
   for (const [fault, text] of Object.entries(textByFault)) {
-    await pickBackupFile(app, page, createFile(text));
+    const filePath = testInfo.outputPath(`${fault}.json`);
+    writeFileSync(filePath, text);
+    await pickBackupFile(app, page, filePath);
     await app.captureScreen(`backup-refused-${fault}`);
     await app.pressButton(app.t('common.confirm'));
   }

@@ -7,15 +7,10 @@ export async function openSettings(app, parameters = { scenario: 'free-month' })
   await app.pressButton(app.t('common.settings'));
 }
 
-/** `file` is a path or the result of `createFile`. */
-export async function pickBackupFile(app, page, file) {
+export async function pickBackupFile(app, page, filePath) {
   const fileChooser = page.waitForEvent('filechooser');
   await app.pressRow(app.t('backup.import.title'));
-  await (await fileChooser).setFiles(file);
-}
-
-export function createFile(text) {
-  return { name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(text) };
+  await (await fileChooser).setFiles(filePath);
 }
 
 /** Emulates a change of the page's visibility, which the preview reports as the app's state. */
