@@ -1,9 +1,5 @@
 import { test } from '../support/fixtures';
-
-async function openProgress(app, parameters) {
-  await app.openPreview(parameters);
-  await app.openTab(app.t('common.tabs.progress'));
-}
+import { openProgress } from '../support/progress';
 
 function scrollToHeading(page, name) {
   return page.getByRole('heading', { name }).evaluate((heading) => heading.scrollIntoView());

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Feather from 'lucide-react-native/icons/feather';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Kind } from '../../domain/enums';
 import type { DayRecord } from '../../domain/history';
@@ -50,43 +50,44 @@ function LearningHint(): ReactElement {
   );
 }
 
-export const LearningLines = memo(function LearningLines({
-  history,
-}: {
+interface HistoryProps {
   history: readonly DayRecord[];
-}): ReactElement {
+}
+
+/** The kind that most often goes well, or a hint while the counts single out none. */
+export function OutcomeLine({ history }: HistoryProps): ReactElement {
   const { t } = useI18n();
-  const bestOutcome = findBestOutcomeKind(history);
-  const lowestEffort = findLowestEffortKind(history);
-  if (!bestOutcome && !lowestEffort) return <LearningHint />;
+  const counts = findBestOutcomeKind(history);
+  if (!counts) return <LearningHint />;
+  const { kind, wellCount, checkInCount } = counts;
   return (
-    <>
-      {bestOutcome && (
-        <LearningLine
-          icon={Lightbulb}
-          kind={bestOutcome.kind}
-          statement={t(`progress.learning.goesWell.${bestOutcome.kind}`)}
-          evidence={t('progress.learning.goesWellCounts', {
-            wellCount: bestOutcome.wellCount,
-            count: bestOutcome.checkInCount,
-          })}
-        />
-      )}
-      {lowestEffort && (
-        <LearningLine
-          icon={Feather}
-          kind={lowestEffort.kind}
-          statement={t(`progress.learning.leastEffort.${lowestEffort.kind}`)}
-          evidence={t('progress.meanEffort', {
-            effort: lowestEffort.meanEffort,
-            maxEffort: MAX_EFFORT,
-            count: lowestEffort.actCount,
-          })}
-        />
-      )}
-    </>
+    <LearningLine
+      icon={Lightbulb}
+      kind={kind}
+      statement={t(`progress.learning.goesWell.${kind}`)}
+      evidence={t('progress.learning.goesWellCounts', { wellCount, count: checkInCount })}
+    />
   );
-});
+}
+
+export function EffortLine({ history }: HistoryProps): ReactElement | null {
+  const { t } = useI18n();
+  const counts = findLowestEffortKind(history);
+  if (!counts) return null;
+  const { kind, meanEffort, actCount } = counts;
+  return (
+    <LearningLine
+      icon={Feather}
+      kind={kind}
+      statement={t(`progress.learning.leastEffort.${kind}`)}
+      evidence={t('progress.meanEffort', {
+        effort: meanEffort,
+        maxEffort: MAX_EFFORT,
+        count: actCount,
+      })}
+    />
+  );
+}
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },

@@ -19,7 +19,7 @@ import { Screen, screenStyles } from '../../ui/Screen';
 import { TabHeader } from '../shared/headers';
 import { useFocusedQuery, useFocusedState } from './focusedState';
 import { formatWeekDates } from './labels';
-import { LearningLines } from './LearningLines';
+import { EffortLine, OutcomeLine } from './LearningLines';
 import { OpenTodayButton } from './OpenTodayButton';
 import { ProgressLinks } from './ProgressLinks';
 import { useWeekRange } from './useWeekRange';
@@ -68,9 +68,10 @@ export function ProgressScreen(): ReactElement {
         <WeekCard weekStart={weekStart} records={records} onSelectWeek={selectWeek} />
         {hasCheckIns ? (
           <>
-            <LearningLines history={history} />
+            <OutcomeLine history={history} />
             <KindCounts acts={records.filter(isCompletedAct)} />
             <ProgressLinks weekStart={weekStart} isPro={isPro} />
+            <EffortLine history={history} />
             {isPro && !isFirstFrame && (
               <YearCard today={today} range={range} onSelectWeek={selectWeek} />
             )}

@@ -3,10 +3,13 @@ import { isCompletedAct } from '../../domain/progress/acts';
 import { getWeekEnd, type CalendarDay } from '../../domain/progress/weeks';
 import type { I18n } from '../../i18n/createI18n';
 
+const NO_BREAK_SPACE = '\u00A0';
+
+/** Returns the week's first and last date. A line can break only between the two. */
 export function formatWeekDates({ t, formatDate }: I18n, weekStart: CalendarDate): string {
   return t('progress.dateRange', {
-    startDate: formatDate(weekStart, 'dayAndShortMonth'),
-    endDate: formatDate(getWeekEnd(weekStart), 'dayAndShortMonth'),
+    startDate: formatDate(weekStart, 'dayAndShortMonth').replaceAll(' ', NO_BREAK_SPACE),
+    endDate: formatDate(getWeekEnd(weekStart), 'dayAndShortMonth').replaceAll(' ', NO_BREAK_SPACE),
   });
 }
 

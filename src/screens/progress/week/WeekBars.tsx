@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BarChart, type barDataItem } from 'react-native-gifted-charts';
 import { useReducedMotion } from 'react-native-reanimated';
+import type { CalendarDate } from '../../../domain/calendar';
 import { isCompletedAct } from '../../../domain/progress/acts';
 import type { CalendarDay } from '../../../domain/progress/weeks';
 import { useI18n } from '../../../i18n/I18nContext';
@@ -10,14 +11,22 @@ import { ICON_BY_KIND } from '../../../ui/kinds';
 import { MOTION_DURATION_MS, useColors, type Colors } from '../../../ui/theme/theme';
 
 export const BAR_HEIGHT = 88;
-const EMPTY_BAR_HEIGHT = 6;
 const BAR_RADIUS = 12;
 const BAR_WIDTH_RATIO = 0.77;
+const EMPTY_BAR_HEIGHT = 6;
 
-function createBar({ record }: CalendarDay, colors: Colors): barDataItem {
-  return isCompletedAct(record)
-    ? { value: 1, frontColor: colors[record.mission.kind].fill }
-    : { value: 0, frontColor: colors.divider };
+/** A completed act is a filled bar, today's pending mission an outline, and any other day a stub. */
+function createBar(
+  { date, record }: CalendarDay,
+  today: CalendarDate,
+  colors: Colors,
+): barDataItem {
+  if (isCompletedAct(record)) return { value: 1, frontColor: colors[record.mission.kind].fill };
+  if (date === today && record?.mission.status === 'pending') {
+    const barStyle = { ...styles.pendingBar, borderColor: colors.outline };
+    return { value: 1, frontColor: 'transparent', barStyle };
+  }
+  return { value: 0, frontColor: colors.divider };
 }
 
 function BarIcon({ record }: Pick<CalendarDay, 'record'>): ReactElement | null {
@@ -34,11 +43,12 @@ function BarIcon({ record }: Pick<CalendarDay, 'record'>): ReactElement | null {
 interface WeekBarsProps {
   /** Must be memoized: only the first value is animated. */
   days: readonly CalendarDay[];
+  today: CalendarDate;
   width: number;
 }
 
 /** Draws one bar in the middle of each of seven equal columns. Decorative and not pressable. */
-export function WeekBars({ days, width }: WeekBarsProps): ReactElement {
+export function WeekBars({ days, today, width }: WeekBarsProps): ReactElement {
   const colors = useColors();
   const { direction } = useI18n();
   const isMotionReduced = useReducedMotion();
@@ -52,15 +62,18 @@ export function WeekBars({ days, width }: WeekBarsProps): ReactElement {
   const barGap = columnWidth - barWidth;
 
   return (
-    <View aria-hidden style={[styles.frame, { width, direction: 'ltr' }]}>
+    <View
+      aria-hidden
+      style={[styles.frame, { left: barGap / 2, right: barGap / 2, direction: 'ltr' }]}
+    >
       <BarChart
         // An animated bar keeps the height that it was mounted with.
         key={String(isAnimated)}
-        data={orderedDays.map((day) => createBar(day, colors))}
+        data={orderedDays.map((day) => createBar(day, today, colors))}
         barInnerComponent={(_, index = 0) => <BarIcon record={orderedDays[index]?.record} />}
         isAnimated={isAnimated}
         animationDuration={2 * MOTION_DURATION_MS}
-        width={width}
+        width={width - barGap}
         height={BAR_HEIGHT}
         minHeight={EMPTY_BAR_HEIGHT}
         maxValue={1}
@@ -68,7 +81,7 @@ export function WeekBars({ days, width }: WeekBarsProps): ReactElement {
         barWidth={barWidth}
         barBorderRadius={BAR_RADIUS}
         spacing={barGap}
-        initialSpacing={barGap / 2}
+        initialSpacing={0}
         endSpacing={0}
         hideAxesAndRules
         hideYAxisText
@@ -85,5 +98,6 @@ export function WeekBars({ days, width }: WeekBarsProps): ReactElement {
 
 const styles = StyleSheet.create({
   frame: { position: 'absolute', height: BAR_HEIGHT, overflow: 'hidden', pointerEvents: 'none' },
+  pendingBar: { borderWidth: 1, borderStyle: 'dashed', borderRadius: BAR_RADIUS },
   barContent: { flex: 1, alignItems: 'center', paddingTop: 10 },
 });

@@ -30,7 +30,7 @@ export function WeekChart({ days, today, width }: WeekChartProps): ReactElement 
 
   return (
     <View testID="chart" style={styles.chart}>
-      <WeekBars days={days} width={width} />
+      <WeekBars days={days} today={today} width={width} />
       {days.map((day) => (
         <Touchable
           key={day.date}

@@ -71,6 +71,6 @@ export const YearHeatmap = memo(function YearHeatmap({
 });
 
 const styles = StyleSheet.create({
-  grid: { alignSelf: 'center', flexDirection: 'row', flexWrap: 'wrap' },
-  month: { paddingHorizontal: MONTH_PADDING, paddingTop: spacing.xs, borderRadius: spacing.sm },
+  grid: { alignSelf: 'center', flexDirection: 'row', flexWrap: 'wrap', marginBottom: spacing.sm },
+  month: { paddingHorizontal: MONTH_PADDING, paddingTop: spacing.sm, borderRadius: spacing.sm },
 });

@@ -4,9 +4,9 @@ import type { KindByDate } from '../../../domain/progress/acts';
 import type { CalendarMonth } from '../../../domain/progress/calendarMonths';
 import type { Direction } from '../../../i18n/locales';
 
-export const MONTH_PADDING = 6;
-const MONTH_LABEL_HEIGHT = 26;
-const MONTHS_PER_ROW = 4;
+export const MONTH_PADDING = 8;
+const MONTH_LABEL_HEIGHT = 31;
+const MONTHS_PER_ROW = 3;
 const MAX_WEEKS_PER_MONTH = 6;
 const CELL_GAP_RATIO = 0.16;
 const CELL_RADIUS_RATIO = 0.24;
