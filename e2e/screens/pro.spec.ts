@@ -26,7 +26,7 @@ test('offer at the Care Plan limit', async ({ app }) => {
   await app.captureScreen('pro-offer-care-items');
 });
 
-test('successful purchase', async ({ app, page }) => {
+test('successful purchase @main', async ({ app, page }) => {
   await openOffer(app);
   await app.pressButton(app.t('pro.subscribe'));
   await app.captureScreen('pro-purchasing');
@@ -42,7 +42,7 @@ test('slow store', async ({ app, page }) => {
   await app.captureScreen('pro-timed-out');
 });
 
-test('unreachable store', async ({ app }) => {
+test('unreachable store @main', async ({ app }) => {
   await openOffer(app, { billing: 'unreachable' });
   await app.captureScreen('pro-unavailable');
   await app.pressButton(app.t('pro.subscribe'));
@@ -77,7 +77,7 @@ test('existing subscription', async ({ app }) => {
   await app.captureScreen('pro-active-not-renewing');
 });
 
-test('terms and privacy', async ({ app }) => {
+test('terms and privacy @main', async ({ app }) => {
   await openOffer(app);
   for (const legalPage of ['terms', 'privacy']) {
     await app.pressButton(app.t(`legal.${legalPage}.title`));

@@ -1,7 +1,7 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { PRODUCT_IDS, type ProductId } from '../../domain/enums';
 import type { Product } from '../../domain/subscription';
 import { useI18n } from '../../i18n/I18nContext';
@@ -10,6 +10,9 @@ import { Text } from '../../ui/Text';
 import { radius, spacing, useColors, useIsLargeText } from '../../ui/theme/theme';
 import { useSelectionColors } from '../../ui/theme/useSelectionColors';
 import { Touchable } from '../../ui/Touchable';
+
+/** In a narrower window, a price in the larger serif would wrap. */
+const MIN_WIDTH_FOR_SERIF_PRICE = 350;
 
 interface PlanTileProps {
   product: Product;
@@ -22,6 +25,7 @@ function PlanTile({ product, isSelected, isDisabled, onPress }: PlanTileProps): 
   const { t, formatList } = useI18n();
   const { color, ...containerColors } = useSelectionColors(isSelected);
   const isLargeText = useIsLargeText();
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_SERIF_PRICE;
   const name = t(`pro.plans.${product.id}.name`);
   const price = t(`pro.plans.${product.id}.price`, { price: product.displayPrice });
   return (
@@ -39,7 +43,7 @@ function PlanTile({ product, isSelected, isDisabled, onPress }: PlanTileProps): 
         </Text>
         <Icon icon={isSelected ? CircleCheck : Circle} size={20} color={color} />
       </View>
-      <Text variant="quote">{price}</Text>
+      <Text variant={isNarrow ? 'body' : 'quote'}>{price}</Text>
     </Touchable>
   );
 }

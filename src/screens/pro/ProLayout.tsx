@@ -22,14 +22,17 @@ const MIN_ARTWORK_ASPECT_RATIO = 1.65;
 
 /** The frame of the Pro sheet. The artwork shrinks before the content scrolls. */
 export function ProLayout({ title, message, footer, children }: ProLayoutProps): ReactElement {
-  const { t } = useI18n();
+  const { t, direction } = useI18n();
   const navigation = useRootNavigation();
   const paddingTop = useSafeAreaInsets().top + spacing.md;
   const maxHeight = useWindowDimensions().width / MIN_ARTWORK_ASPECT_RATIO;
   return (
     <Screen layout="fullBleed" isScrollable={false} footer={footer}>
       <View style={[styles.artwork, { paddingTop, maxHeight }]}>
-        <Illustration kind="appreciate" style={StyleSheet.absoluteFill} />
+        <Illustration
+          kind="appreciate"
+          style={[StyleSheet.absoluteFill, direction === 'ltr' && styles.mirrored]}
+        />
         <IconButton icon={X} label={t('common.close')} onPress={navigation.goBack} />
       </View>
       <ScrollView
@@ -53,6 +56,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
     paddingBottom: spacing.md,
   },
+  // Keeps the flowers on the side opposite the close button.
+  mirrored: { transform: [{ scaleX: -1 }] },
   content: { paddingTop: spacing.xl },
   texts: { gap: spacing.xs },
 });
