@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, {
   cancelAnimation,
   Easing,
@@ -11,12 +11,13 @@ import Animated, {
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
-import Svg, { Path } from 'react-native-svg';
 import type { Kind } from '../../domain/enums';
 import { useI18n } from '../../i18n/I18nContext';
 import { Text } from '../../ui/Text';
 import { MAX_FONT_SCALE } from '../../ui/theme/fontScale';
-import { radius, useColors } from '../../ui/theme/theme';
+import { radius } from '../../ui/theme/theme';
+import tokens from '../../ui/theme/tokens.json';
+import { SunriseScene } from './SunriseScene';
 
 // The cards advise breathing out for longer than breathing in.
 const INHALE_DURATION_MS = 4000;
@@ -29,11 +30,8 @@ const RINGS = [
   { diameter: 400, minScale: 0.6, opacity: 0.18 },
   { diameter: 316, minScale: 0.66, opacity: 0.24 },
   { diameter: 240, minScale: 0.74, opacity: 0.34 },
-  { diameter: 176, minScale: 0.84, opacity: 0.85 },
+  { diameter: 176, minScale: 0.84, opacity: 1 },
 ];
-
-const FAR_HILLS_PATH = 'M0 14C50-8 96 34 170 36S300-6 350 8V60H0Z';
-const NEAR_HILLS_PATH = 'M0 40C60 20 110 52 190 50S310 26 350 34V60H0Z';
 
 interface CycleProps {
   /** The time since the current inhalation began. */
@@ -46,7 +44,6 @@ function Ring({
   minScale,
   opacity,
 }: CycleProps & (typeof RINGS)[number]): ReactElement {
-  const { surface: backgroundColor } = useColors();
   const scaleStyle = useAnimatedStyle(() => {
     const expansion = interpolate(
       elapsedMs.get(),
@@ -58,18 +55,19 @@ function Ring({
   });
   return (
     <Animated.View
-      style={[
-        styles.ring,
-        { width: diameter, height: diameter, backgroundColor, opacity },
-        scaleStyle,
-      ]}
+      style={[styles.ring, { width: diameter, height: diameter, opacity }, scaleStyle]}
     />
   );
 }
 
 function CueText({ text }: { text: string }): ReactElement {
   return (
-    <Text variant="quote" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE.heading}>
+    <Text
+      variant="quote"
+      align="center"
+      color={tokens.light.text}
+      maxFontSizeMultiplier={MAX_FONT_SCALE.heading}
+    >
       {text}
     </Text>
   );
@@ -100,7 +98,6 @@ function TimedCue({ elapsedMs, text, startMs, endMs }: TimedCueProps): ReactElem
 /** A sun whose rings swell and recede at a slow breathing pace. Static with reduced motion. */
 export function BreathingArtwork({ tint }: { tint: Kind }): ReactElement {
   const { t } = useI18n();
-  const { fill, accent } = useColors()[tint];
   const isMotionReduced = useReducedMotion();
   const elapsedMs = useSharedValue(isMotionReduced ? INHALE_DURATION_MS : 0);
 
@@ -112,22 +109,10 @@ export function BreathingArtwork({ tint }: { tint: Kind }): ReactElement {
   }, [elapsedMs, isMotionReduced]);
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={t('help.breathing.static')}
-      style={[StyleSheet.absoluteFill, styles.centered, styles.frame, { backgroundColor: fill }]}
-    >
+    <SunriseScene tint={tint} label={t('help.breathing.static')}>
       {RINGS.map((ring) => (
         <Ring key={ring.diameter} elapsedMs={elapsedMs} {...ring} />
       ))}
-      <View style={styles.hills}>
-        <Svg width="100%" height="100%" viewBox="0 0 350 60" preserveAspectRatio="none">
-          <Path d={FAR_HILLS_PATH} fill={fill} />
-          <Path d={FAR_HILLS_PATH} fill={accent} opacity={0.4} />
-          <Path d={NEAR_HILLS_PATH} fill={accent} opacity={0.7} />
-        </Svg>
-      </View>
       {isMotionReduced ? (
         <CueText text={t('help.breathing.static')} />
       ) : (
@@ -146,13 +131,11 @@ export function BreathingArtwork({ tint }: { tint: Kind }): ReactElement {
           />
         </>
       )}
-    </View>
+    </SunriseScene>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { overflow: 'hidden' },
   centered: { alignItems: 'center', justifyContent: 'center' },
-  ring: { position: 'absolute', borderRadius: radius.pill },
-  hills: { position: 'absolute', left: 0, right: 0, bottom: 0, height: '26%' },
+  ring: { position: 'absolute', borderRadius: radius.pill, backgroundColor: '#FFFBF0' },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useI18n } from '../../i18n/I18nContext';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
-import { radius, spacing, useColors } from '../../ui/theme/theme';
+import { radius, spacing, useColors, useIsLargeText } from '../../ui/theme/theme';
 import { Touchable } from '../../ui/Touchable';
 
 interface ChoiceRowProps {
@@ -25,6 +25,7 @@ export function ChoiceRow({
 }: ChoiceRowProps): ReactElement {
   const { formatList } = useI18n();
   const { surface, outline, primary, onPrimary } = useColors();
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       role={role}
@@ -32,7 +33,8 @@ export function ChoiceRow({
       aria-checked={isSelected}
       onPress={onPress}
       style={[
-        styles.row,
+        styles.choice,
+        !isLargeText && styles.row,
         { backgroundColor: surface, borderColor: isSelected ? primary : surface },
       ]}
     >
@@ -60,10 +62,8 @@ export function ChoiceRow({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  choice: {
     paddingHorizontal: spacing.md,
     paddingVertical: 10,
     borderRadius: radius.field,
@@ -78,5 +78,5 @@ const styles = StyleSheet.create({
   },
   checkbox: { borderRadius: 7 },
   radio: { borderRadius: radius.pill },
-  texts: { flex: 1 },
+  texts: { flexShrink: 1 },
 });

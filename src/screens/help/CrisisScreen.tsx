@@ -9,7 +9,6 @@ import { useI18n } from '../../i18n/I18nContext';
 import type { RouteProps } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { HeroCard } from '../../ui/HeroCard';
 import { Icon, IconBadge } from '../../ui/Icon';
 import { Screen } from '../../ui/Screen';
 import { Heading, Text } from '../../ui/Text';
@@ -59,7 +58,7 @@ export function CrisisScreen({ navigation }: RouteProps<'Crisis'>): ReactElement
         />
       }
     >
-      <HeroCard kind="listen">
+      <Card backgroundColor={colors.boundary.container} contentStyle={styles.cardContent}>
         <View style={styles.texts}>
           <Heading>{t('help.crisis.title')}</Heading>
           <Text weight="500">{t('help.crisis.emergency')}</Text>
@@ -69,11 +68,11 @@ export function CrisisScreen({ navigation }: RouteProps<'Crisis'>): ReactElement
           icon={Globe}
           onPress={openHelplineDirectory}
         />
-        <IconRow icon={<Icon icon={History} size={18} color={colors.listen.accent} />}>
+        <IconRow icon={<Icon icon={History} size={18} color={colors.boundary.accent} />}>
           <Text variant="caption">{t('help.crisis.historyWarning', { host: HELPLINE_HOST })}</Text>
         </IconRow>
-      </HeroCard>
-      <Card contentStyle={styles.concerns}>
+      </Card>
+      <Card contentStyle={styles.cardContent}>
         {CONCERNS.map(({ id, icon, tint }) => (
           <IconRow
             key={id}
@@ -101,5 +100,5 @@ export function CrisisScreen({ navigation }: RouteProps<'Crisis'>): ReactElement
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
   texts: { flexShrink: 1, gap: spacing.xs },
-  concerns: { gap: spacing.lg },
+  cardContent: { gap: spacing.lg, padding: spacing.xl },
 });

@@ -21,7 +21,7 @@ function getVisibleCardIds() {
 }
 
 async function runFlowAgain(app) {
-  await app.pressButton('Go through it again');
+  await app.pressButton('Start again');
   return (await advanceToQuestion(app, getVisibleCardIds)).flat();
 }
 

@@ -7,13 +7,13 @@ import type { Situation } from '../../domain/enums';
 import { FREE_LIMITS } from '../../domain/limits';
 import type { HelpMemory } from '../../domain/schemas';
 import { useI18n } from '../../i18n/I18nContext';
-import { HeroCard } from '../../ui/HeroCard';
+import { Card } from '../../ui/Card';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
 import { screenStyles } from '../../ui/Screen';
 import { SectionHeader } from '../../ui/Section';
 import { Heading, Text } from '../../ui/Text';
-import { spacing } from '../../ui/theme/theme';
+import { spacing, useColors } from '../../ui/theme/theme';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { ChoiceRow } from './ChoiceRow';
 import { TINT_BY_SITUATION } from './situations';
@@ -47,6 +47,7 @@ export function ReplaceStep({
   onOpenPro,
 }: ReplaceStepProps): ReactElement {
   const { t } = useI18n();
+  const { container } = useColors()[TINT_BY_SITUATION[situation]];
   const exitFlow = useExitFlow();
   const { memories, loadNextPage } = useHelpMemories();
   useAnnouncement(t('help.limit.title'));
@@ -66,8 +67,8 @@ export function ReplaceStep({
       contentContainerStyle={[screenStyles.content, styles.stack]}
       ListHeaderComponent={
         <View style={styles.stack}>
-          <HeroCard kind={TINT_BY_SITUATION[situation]}>
-            <View>
+          <Card backgroundColor={container} contentStyle={styles.card}>
+            <View style={styles.stack}>
               <Heading>{t('help.limit.title')}</Heading>
               <Text variant="label" isSecondary>
                 {t('help.limit.message', { count: FREE_LIMITS.helpMemories })}
@@ -82,7 +83,7 @@ export function ReplaceStep({
               />
               <ListRow icon={Sparkles} title={t('help.limit.seePro')} onPress={onOpenPro} />
             </ListGroup>
-          </HeroCard>
+          </Card>
           <SectionHeader icon={Bookmark} title={t('help.limit.choose')} />
         </View>
       }
@@ -90,4 +91,7 @@ export function ReplaceStep({
   );
 }
 
-const styles = StyleSheet.create({ stack: { gap: spacing.sm } });
+const styles = StyleSheet.create({
+  stack: { gap: spacing.sm },
+  card: { gap: spacing.lg, padding: spacing.xl },
+});
