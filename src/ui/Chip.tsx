@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip as PaperChip } from 'react-native-paper';
 import { Icon } from './Icon';
 import { MAX_FONT_SCALE } from './theme/fontScale';
-import { radius } from './theme/theme';
+import { radius, spacing } from './theme/theme';
 import { useSelectionColors } from './theme/useSelectionColors';
 import { useTextStyle } from './theme/useTextStyle';
 import { Touchable } from './Touchable';
@@ -46,6 +46,12 @@ export function Chip({ label, isSelected, onPress }: ChipProps): ReactElement {
 const styles = StyleSheet.create({
   target: { borderRadius: radius.hero, maxWidth: '100%' },
   drawing: { pointerEvents: 'none' },
-  chip: { borderRadius: radius.hero, borderWidth: 1.5 },
-  label: { marginVertical: 13, letterSpacing: 0, fontFamily: 'System' },
+  chip: { borderRadius: radius.hero, borderWidth: 1.5, paddingHorizontal: spacing.sm },
+  label: {
+    marginVertical: 13,
+    marginLeft: 6,
+    marginRight: 6,
+    letterSpacing: 0,
+    fontFamily: 'System',
+  },
 });

@@ -18,10 +18,17 @@ interface RadioTileProps {
   option: RadioOption<unknown>;
   isSelected: boolean;
   minWidth: `${number}%`;
+  isSizedByLabel: boolean;
   onPress(): void;
 }
 
-function RadioTile({ option, isSelected, minWidth, onPress }: RadioTileProps): ReactElement {
+function RadioTile({
+  option,
+  isSelected,
+  minWidth,
+  isSizedByLabel,
+  onPress,
+}: RadioTileProps): ReactElement {
   const { color, ...containerColors } = useSelectionColors(isSelected);
   const isLargeText = useIsLargeText();
   return (
@@ -33,7 +40,7 @@ function RadioTile({ option, isSelected, minWidth, onPress }: RadioTileProps): R
       style={[
         styles.tile,
         containerColors,
-        { minWidth, flexBasis: isLargeText ? 'auto' : minWidth },
+        { minWidth, flexBasis: isSizedByLabel || isLargeText ? 'auto' : minWidth },
       ]}
     >
       {option.icon && <Icon icon={option.icon} size={26} color={color} />}
@@ -52,9 +59,12 @@ interface RadioTilesProps<Value> {
   onChange(value: NoInfer<Value>): void;
   /** Defaults to one row. With large text, tiles wrap as their labels require. */
   columnCount?: number;
+  /** Gives a longer label a wider tile, where equal widths would break a word. */
+  isSizedByLabel?: boolean;
 }
 
 const GAP_PERCENTAGE = 3;
+const LABEL_SIZED_MIN_WIDTH = '20%';
 
 export function RadioTiles<Value extends string | number>({
   label,
@@ -62,6 +72,7 @@ export function RadioTiles<Value extends string | number>({
   value,
   onChange,
   columnCount = options.length,
+  isSizedByLabel = false,
 }: RadioTilesProps<Value>): ReactElement {
   const minWidthPercentage = (100 - GAP_PERCENTAGE * (columnCount - 1)) / columnCount;
   return (
@@ -71,7 +82,8 @@ export function RadioTiles<Value extends string | number>({
           key={option.value}
           option={option}
           isSelected={option.value === value}
-          minWidth={`${minWidthPercentage}%`}
+          minWidth={isSizedByLabel ? LABEL_SIZED_MIN_WIDTH : `${minWidthPercentage}%`}
+          isSizedByLabel={isSizedByLabel}
           onPress={() => onChange(option.value)}
         />
       ))}
