@@ -21,10 +21,11 @@ function CountRow({ label, currentCount, backupCount }: CountRowProps): ReactEle
   const isLargeText = useIsLargeText();
   const currentText = t('backup.counts.currentValue', { total: currentCount });
   const backupText = t('backup.counts.backupValue', { total: backupCount });
+  const accessibilityLabel = formatList([label, currentText, backupText]);
 
   if (isLargeText) {
     return (
-      <View accessible>
+      <View accessible aria-label={accessibilityLabel}>
         <Text variant="label" weight="600">
           {label}
         </Text>
@@ -36,14 +37,14 @@ function CountRow({ label, currentCount, backupCount }: CountRowProps): ReactEle
     );
   }
   return (
-    <View accessible aria-label={formatList([label, currentText, backupText])} style={styles.row}>
+    <View accessible aria-label={accessibilityLabel} style={styles.row}>
       <Text variant="label" style={styles.labelCell}>
         {label}
       </Text>
-      <Text variant="label" align="end" isSecondary style={styles.countCell}>
+      <Text variant="label" align="end" isSecondary style={styles.currentCell}>
         {formatNumber(currentCount)}
       </Text>
-      <Text variant="label" align="end" weight="600" style={styles.countCell}>
+      <Text variant="label" align="end" weight="600" style={styles.backupCell}>
         {formatNumber(backupCount)}
       </Text>
     </View>
@@ -61,10 +62,10 @@ export function RecordCountTable({ backupData }: { backupData: UserData }): Reac
       {!isLargeText && (
         <View aria-hidden style={[styles.row, styles.header, { borderColor: colors.divider }]}>
           <View style={styles.labelCell} />
-          <Text variant="caption" align="end" isSecondary style={styles.countCell}>
+          <Text variant="caption" align="end" isSecondary style={styles.currentCell}>
             {t('backup.counts.current')}
           </Text>
-          <Text variant="caption" align="end" weight="600" style={styles.countCell}>
+          <Text variant="caption" align="end" weight="600" style={styles.backupCell}>
             {t('backup.counts.backup')}
           </Text>
         </View>
@@ -84,6 +85,7 @@ export function RecordCountTable({ backupData }: { backupData: UserData }): Reac
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   header: { paddingBottom: spacing.sm, borderBottomWidth: 1 },
-  labelCell: { flex: 5 },
-  countCell: { flex: 3, fontVariant: ['tabular-nums'] },
+  labelCell: { flex: 1 },
+  currentCell: { minWidth: '18%', fontVariant: ['tabular-nums'] },
+  backupCell: { minWidth: '32%', fontVariant: ['tabular-nums'] },
 });

@@ -20,8 +20,8 @@ export function useBackupImport(): BackupImport {
   const { isBusy, runBusyCommand } = useBusyCommand();
   const [pickResult, setPickResult] = useState<PickBackupResult | null>(null);
 
-  function startImport(): Promise<void> {
-    return runBusyCommand(
+  function startImport(): void {
+    void runBusyCommand(
       async (store) => setPickResult(await pickBackup(store)),
       t('backup.import.readFailed'),
     );
@@ -31,9 +31,9 @@ export function useBackupImport(): BackupImport {
     setPickResult(null);
   }
 
-  function confirmImport(backup: Backup): Promise<void> {
+  function confirmImport(backup: Backup): void {
     closeDialog();
-    return runBusyCommand((store) => {
+    void runBusyCommand((store) => {
       importBackup(store, backup);
       showToast({ type: 'success', message: t('backup.import.imported') });
     }, t('backup.import.failed'));
