@@ -30,6 +30,7 @@ export function Chip({ label, isSelected, onPress }: ChipProps): ReactElement {
     >
       <View aria-hidden style={styles.drawing}>
         <PaperChip
+          accessibilityRole="none"
           selected={isSelected}
           icon={isSelected ? renderCheck : undefined}
           maxFontSizeMultiplier={MAX_FONT_SCALE.chip}
