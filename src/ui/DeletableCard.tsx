@@ -32,6 +32,8 @@ export function DeletableCard({
   const colors = useColors();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
+  // Releasing a swipe must not count as a press.
+  const [isSwiping, setIsSwiping] = useState(false);
 
   // A swiped card stays open behind the dialog and closes with it.
   useEffect(() => {
@@ -59,6 +61,8 @@ export function DeletableCard({
         ref={swipeableRef}
         renderLeftActions={direction === 'rtl' ? renderDeleteIcon : undefined}
         renderRightActions={direction === 'ltr' ? renderDeleteIcon : undefined}
+        onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+        onSwipeableClose={() => setIsSwiping(false)}
         onSwipeableWillOpen={() => setIsDialogOpen(true)}
         // Swipeable lays out its actions for I18nManager's direction, which can differ from the app's.
         containerStyle={[styles.swipeable, { direction: I18nManager.isRTL ? 'rtl' : 'ltr' }]}
@@ -70,7 +74,9 @@ export function DeletableCard({
             aria-label={label}
             accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
             onAccessibilityAction={() => setIsDialogOpen(true)}
-            onPress={() => onPress()}
+            // A swipe that the system cancels reports no close.
+            onTouchStart={() => setIsSwiping(false)}
+            onPress={isSwiping ? undefined : () => onPress()}
             style={[styles.content, contentStyle]}
           >
             {children}

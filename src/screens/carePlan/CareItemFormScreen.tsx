@@ -68,6 +68,7 @@ export function CareItemFormScreen({ route }: RouteProps<'CareItemForm'>): React
     >
       <RadioTiles
         label={t('carePlan.form.category')}
+        isSizedByLabel
         options={CARE_CATEGORIES.map((value) => ({
           value,
           label: t(`carePlan.categories.${value}`),

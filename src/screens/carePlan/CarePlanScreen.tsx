@@ -52,26 +52,23 @@ export function CarePlanScreen(): ReactElement {
   const isLargeText = useIsLargeText();
   const careItems = useAppState((state) => state.careItems);
   const sections = useMemo(() => groupCareItems(careItems), [careItems]);
-  // With large text, a floating button would hide too much of the list.
-  const footer = isLargeText && <AddButton />;
 
   if (sections.length === 0) {
     return (
-      <Screen layout="tab" footer={footer}>
+      <Screen layout="tab" footer={<AddButton />}>
         <CarePlanHeader />
         <IllustratedMessage
           illustration="care"
           title={t('carePlan.empty.title')}
           message={t('carePlan.empty.message')}
-        >
-          {!isLargeText && <AddButton style={styles.inlineButton} />}
-        </IllustratedMessage>
+        />
       </Screen>
     );
   }
 
+  // With large text, a floating button would hide too much of the list.
   return (
-    <Screen layout="tab" isScrollable={false} footer={footer}>
+    <Screen layout="tab" isScrollable={false} footer={isLargeText && <AddButton />}>
       <SectionList
         sections={sections}
         renderItem={renderCareItem}
@@ -112,7 +109,6 @@ const styles = StyleSheet.create({
   cell: { paddingTop: 10 },
   listFooter: { paddingTop: spacing.xl },
   clearance: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
-  inlineButton: { alignSelf: 'center', paddingHorizontal: spacing.xxl },
   floatingLayer: {
     position: 'absolute',
     bottom: spacing.lg,

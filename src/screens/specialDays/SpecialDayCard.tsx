@@ -42,11 +42,13 @@ export function SpecialDayCard({ specialDay }: { specialDay: SpecialDay }): Reac
           {windowText}
         </Text>
       </View>
-      <Icon
-        icon={headsUp ? Bell : BellOff}
-        size={20}
-        color={headsUp ? colors.primary : colors.outline}
-      />
+      <View style={isLargeText && styles.cornerIcon}>
+        <Icon
+          icon={headsUp ? Bell : BellOff}
+          size={20}
+          color={headsUp ? colors.primary : colors.outline}
+        />
+      </View>
     </DeletableCard>
   );
 }
@@ -61,5 +63,6 @@ const styles = StyleSheet.create({
   },
   rowTexts: { flex: 1, gap: 2 },
   column: { alignItems: 'flex-start', gap: spacing.sm },
+  cornerIcon: { position: 'absolute', top: spacing.lg, end: spacing.lg },
   columnTexts: { alignSelf: 'stretch' },
 });

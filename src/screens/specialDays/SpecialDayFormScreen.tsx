@@ -93,6 +93,7 @@ export function SpecialDayFormScreen({ route }: RouteProps<'SpecialDayForm'>): R
       </Heading>
       <RadioTiles
         label={t('specialDays.form.window')}
+        isSizedByLabel
         options={DAY_WINDOWS.map((value) => ({
           value,
           label: t(`specialDays.form.windows.${value}`),
