@@ -62,7 +62,7 @@ test('bars do not grow with reduced motion', async ({ app, page }) => {
 });
 
 test('choosing a week in the year scrolls to its chart', async ({ app, page }) => {
-  await openProgress(app, { scenario: 'pro-year' });
+  await openProgress(app, page, { scenario: 'pro-year' });
 
   await app.pressButton(/^June 2026/);
   await app.pressButton(/^8 Jun – 14 Jun/);
@@ -72,7 +72,7 @@ test('choosing a week in the year scrolls to its chart', async ({ app, page }) =
 });
 
 test('scrolling the notes loads older pages', async ({ app, page }) => {
-  await openProgress(app, { scenario: 'pro-year' });
+  await openProgress(app, page, { scenario: 'pro-year' });
   await app.pressButton(app.t('progress.notes.title'));
 
   await expect(async () => {

@@ -12,7 +12,7 @@ function pressDay(page, result) {
 
 test('week, day and notes @main @locales', async ({ app, page }) => {
   const { t } = app;
-  await openProgress(app, { scenario: 'free-month' });
+  await openProgress(app, page, { scenario: 'free-month' });
   await app.captureScreen('progress-this-week');
   await app.pressButton(t('progress.week.previous'));
   await app.captureScreen('progress-last-week');
@@ -38,7 +38,7 @@ test('weekly review @main @locales', async ({ app, page }) => {
 });
 
 test('year at a glance @main @locales', async ({ app, page }) => {
-  await openProgress(app, { scenario: 'pro-year' });
+  await openProgress(app, page, { scenario: 'pro-year' });
   await app.captureScreen('progress-pro');
   await scrollToHeading(page, app.t('progress.year.title'));
   await app.captureScreen('progress-year');
@@ -47,7 +47,7 @@ test('year at a glance @main @locales', async ({ app, page }) => {
 });
 
 test('first week of Pro', async ({ app, page }) => {
-  await openProgress(app, { scenario: 'pro-week' });
+  await openProgress(app, page, { scenario: 'pro-week' });
   await app.captureScreen('progress-learning-hint');
   await scrollToHeading(page, app.t('progress.year.title'));
   await app.captureScreen('progress-year-first-week');
@@ -55,7 +55,7 @@ test('first week of Pro', async ({ app, page }) => {
 
 test('empty week', async ({ app, page }) => {
   const { t } = app;
-  await openProgress(app, { scenario: 'pro-week' });
+  await openProgress(app, page, { scenario: 'pro-week' });
   await app.pressButton(t('progress.week.previous'));
   await app.pressButton(t('progress.week.previous'));
   await app.captureScreen('progress-empty-week');
@@ -68,7 +68,7 @@ test('empty week', async ({ app, page }) => {
 
 test('first day @main', async ({ app, page }) => {
   const { t } = app;
-  await openProgress(app, { scenario: 'first-day' });
+  await openProgress(app, page, { scenario: 'first-day' });
   await app.captureScreen('progress-first-day');
   await pressDay(page, t('progress.results.pending'));
   await app.captureScreen('progress-day-pending');

@@ -85,7 +85,11 @@ describe('paging', () => {
   });
 
   test('ends at the 52nd week for Pro', async () => {
-    await pageBack(await openProgress([], { entitlement: createEntitlement() }), 51);
+    const app = await openProgress(RECORDS, { entitlement: createEntitlement() });
+    await app.pressButton(/^February 2026/);
+    await app.pressButton(/^Feb 1 –/);
+
+    await pageBack(app, 3);
 
     expect(screen.getByText('Jan 11 – Jan 17')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Previous week' })).toBeDisabled();

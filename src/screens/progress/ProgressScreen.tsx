@@ -1,11 +1,4 @@
-import {
-  useCallback,
-  useDeferredValue,
-  useRef,
-  useState,
-  type ComponentRef,
-  type ReactElement,
-} from 'react';
+import { useCallback, useRef, useState, type ComponentRef, type ReactElement } from 'react';
 import { AccessibilityInfo, ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { readDayRecords } from '../../database/dayRecords';
@@ -17,6 +10,7 @@ import { useI18n } from '../../i18n/I18nContext';
 import { IllustratedMessage } from '../../ui/IllustratedMessage';
 import { Screen, screenStyles } from '../../ui/Screen';
 import { TabHeader } from '../shared/headers';
+import { DeferredContent } from './DeferredContent';
 import { useFocusedQuery, useFocusedState } from './focusedState';
 import { formatWeekDates } from './labels';
 import { EffortLine, OutcomeLine } from './LearningLines';
@@ -34,8 +28,6 @@ export function ProgressScreen(): ReactElement {
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const { today, isPro, history } = useFocusedState();
   const range = useWeekRange(today, isPro);
-  // The year is below the fold, so it renders in the background after the first frame.
-  const isFirstFrame = useDeferredValue(false, true);
 
   // Null follows the current week when a new one begins.
   const [pastWeekStart, setPastWeekStart] = useState<CalendarDate | null>(null);
@@ -67,15 +59,17 @@ export function ProgressScreen(): ReactElement {
         <TabHeader title={t('common.tabs.progress')} subtitle={t('progress.subtitle')} />
         <WeekCard weekStart={weekStart} records={records} onSelectWeek={selectWeek} />
         {hasCheckIns ? (
-          <>
+          <DeferredContent>
             <OutcomeLine history={history} />
             <KindCounts acts={records.filter(isCompletedAct)} />
             <ProgressLinks weekStart={weekStart} isPro={isPro} />
             <EffortLine history={history} />
-            {isPro && !isFirstFrame && (
-              <YearCard today={today} range={range} onSelectWeek={selectWeek} />
+            {isPro && (
+              <DeferredContent>
+                <YearCard today={today} range={range} onSelectWeek={selectWeek} />
+              </DeferredContent>
             )}
-          </>
+          </DeferredContent>
         ) : (
           <IllustratedMessage
             illustration="appreciate"

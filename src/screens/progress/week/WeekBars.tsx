@@ -64,6 +64,7 @@ export function WeekBars({ days, today, width }: WeekBarsProps): ReactElement {
   return (
     <View
       aria-hidden
+      testID="bars"
       style={[styles.frame, { left: barGap / 2, right: barGap / 2, direction: 'ltr' }]}
     >
       <BarChart

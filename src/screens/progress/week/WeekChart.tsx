@@ -7,6 +7,7 @@ import { useRootNavigation } from '../../../navigation/routes';
 import { radius, spacing, useIsLargeText } from '../../../ui/theme/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { ChartLabel } from '../ChartLabel';
+import { DeferredContent } from '../DeferredContent';
 import { describeDay } from '../labels';
 import { BAR_HEIGHT, WeekBars } from './WeekBars';
 
@@ -30,7 +31,9 @@ export function WeekChart({ days, today, width }: WeekChartProps): ReactElement 
 
   return (
     <View testID="chart" style={styles.chart}>
-      <WeekBars days={days} today={today} width={width} />
+      <DeferredContent>
+        <WeekBars days={days} today={today} width={width} />
+      </DeferredContent>
       {days.map((day) => (
         <Touchable
           key={day.date}
