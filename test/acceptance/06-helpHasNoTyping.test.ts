@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import help from '../../src/i18n/locales/en/help.json';
+import { help } from '../../src/i18n/locales/en/ui.json';
 import { createCareItem, createHelpMemory } from '../support/factories';
 import { advanceToQuestion, openHelp, startFlow } from '../support/helpFlows';
 
