@@ -2,6 +2,10 @@ import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+interface IndexSourceMap {
+  sections: { map: { sources: string[] } }[];
+}
+
 const OUTPUT_DIRECTORY = 'build';
 const INTERMEDIATE_DIRECTORY = 'build/intermediates';
 const FORBIDDEN_SOURCE_PATTERN = /^(dev|test)\/|\.test\.tsx?$|node_modules\/react-native-web\//;
@@ -37,7 +41,8 @@ function compileBytecode(bundlePath: string, bytecodePath: string): number {
 
 /** Returns the bundle's files in bundle order, relative to the project. */
 function readSources(sourceMapPath: string): string[] {
-  const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as { sources: string[] };
+  const { sections } = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as IndexSourceMap;
+  const sources = sections.flatMap(({ map }) => map.sources);
   return sources.map((source) => path.relative('.', source).replaceAll(path.sep, '/'));
 }
 

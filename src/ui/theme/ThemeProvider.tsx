@@ -1,6 +1,7 @@
 import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, PaperProvider, type MD3Theme } from 'react-native-paper';
+import { MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+import type { MD3Theme } from 'react-native-paper';
 import { useI18n } from '../../i18n/I18nContext';
 import { useColors, useIsDark, type Colors } from './theme';
 
