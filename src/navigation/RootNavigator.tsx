@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useI18n } from '../i18n/I18nContext';
 import { CareItemFormScreen } from '../screens/carePlan/CareItemFormScreen';
@@ -36,6 +37,9 @@ import { useOpenTodayOnPress } from './useOpenTodayOnPress';
 
 const Stack = createNativeStackNavigator<RootParamList>();
 
+// An iPad centers a sheet, whose footer would then not line up with the keyboard.
+const MODAL_PRESENTATION = Platform.OS === 'ios' && Platform.isPad ? 'fullScreenModal' : 'modal';
+
 const ONBOARDING_ROUTES = (
   <>
     <Stack.Screen name="Welcome" component={WelcomeScreen} />
@@ -63,7 +67,7 @@ const MAIN_ROUTES = (
       <Stack.Screen name="Legal" component={LegalScreen} />
     </Stack.Group>
     <Stack.Group
-      screenOptions={{ presentation: 'modal' }}
+      screenOptions={{ presentation: MODAL_PRESENTATION }}
       screenLayout={({ children }) => <ModalRouteLayout>{children}</ModalRouteLayout>}
     >
       <Stack.Screen name="CareItemForm" component={CareItemFormScreen} />

@@ -1,5 +1,5 @@
 import { createContext, use, useEffect, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Modal as PaperModal, Portal } from 'react-native-paper';
 import { useI18n } from '../i18n/I18nContext';
 import { Button } from './Button';
@@ -10,6 +10,8 @@ import { useAnnouncement } from './useAnnouncement';
 
 /** Tells the enclosing route that a dialog is open, so it can hide itself from screen readers. */
 export const DialogVisibilityContext = createContext<((isOpen: boolean) => void) | null>(null);
+
+const MAX_WIDTH = 360;
 
 interface DialogProps {
   title: string;
@@ -42,6 +44,7 @@ export function Dialog({
   const colors = useColors();
   const setIsDialogOpen = use(DialogVisibilityContext);
   const isLocked = use(IsLockedContext);
+  const width = Math.min(MAX_WIDTH, useWindowDimensions().width - 2 * spacing.lg);
   useAnnouncement(title);
 
   useEffect(() => {
@@ -60,7 +63,7 @@ export function Dialog({
         onDismiss={onCancel ?? onConfirm}
         overlayAccessibilityLabel={t('common.close')}
         style={styles.overlay}
-        contentContainerStyle={[styles.dialog, { backgroundColor: colors.surface }]}
+        contentContainerStyle={[styles.dialog, { width, backgroundColor: colors.surface }]}
       >
         <ScrollView
           role="alertdialog"
@@ -93,7 +96,7 @@ export function Dialog({
 
 const styles = StyleSheet.create({
   overlay: { padding: spacing.lg, alignItems: 'center' },
-  dialog: { width: '100%', maxWidth: 400, maxHeight: '100%', borderRadius: radius.hero },
+  dialog: { maxHeight: '100%', borderRadius: radius.hero },
   content: { padding: spacing.xl, gap: spacing.md },
   actions: { gap: spacing.sm, marginTop: spacing.sm },
 });
