@@ -22,7 +22,14 @@ function openBrowserDatabase(query: URLSearchParams): Database {
   const { DB, JsStorageDb } = sqlite.oo1;
   const database = wrapWasmDatabase(scenarioName ? new DB(':memory:') : new JsStorageDb('local'));
   if (scenarioName) {
-    loadScenario(database, systemClock, getScenario(scenarioName), Number(query.get('seed') ?? 1));
+    const scenario = getScenario(scenarioName);
+    const careItemCount = Number(query.get('careItemCount') ?? scenario.careItemCount);
+    loadScenario(
+      database,
+      systemClock,
+      { ...scenario, careItemCount },
+      Number(query.get('seed') ?? 1),
+    );
   } else {
     prepareDatabase(database, systemClock);
   }

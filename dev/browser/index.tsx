@@ -7,10 +7,13 @@ import { getDirection } from '../../src/i18n/locales';
 import { resolveLocale } from '../../src/i18n/resolveLocale';
 import { applyFontScale } from './applyFontScale';
 import { createBrowserServices } from './createBrowserServices';
+import { reportFrameSize } from './reportFrameSize';
 
 const query = new URLSearchParams(location.search);
 const services = createBrowserServices(query);
 const { locale } = resolveLocale(navigator.languages);
+const rootElement = document.getElementById('root')!;
+reportFrameSize(rootElement);
 if (query.has('fontScale')) applyFontScale(Number(query.get('fontScale')));
 
 function Preview(): ReactElement {
@@ -27,5 +30,5 @@ performance.mark('launch');
 AppRegistry.registerComponent(appName, () => Preview);
 AppRegistry.runApplication(appName, {
   // @ts-expect-error react-native-web takes a DOM element where React Native takes a number.
-  rootTag: document.getElementById('root'),
+  rootTag: rootElement,
 });
