@@ -1,7 +1,8 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { useEffect, useEffectEvent } from 'react';
+import { use, useEffect, useEffectEvent } from 'react';
 import { useI18n } from '../../i18n/I18nContext';
 import type { DateTimePickerProps } from '../../services/DateTimePicker';
+import { IsLockedContext } from '../../ui/IsLockedContext';
 import { formatPickedValue, getPickerOptions } from './pickerValue';
 
 export function AndroidDateTimePicker({
@@ -12,12 +13,15 @@ export function AndroidDateTimePicker({
   onCancel,
 }: DateTimePickerProps): null {
   const { uses24HourClock } = useI18n().preferences;
+  const isLocked = use(IsLockedContext);
   const confirmDate = useEffectEvent((date: Date) =>
     onConfirm(formatPickedValue(mode, date, maximumDate)),
   );
   const cancelPicker = useEffectEvent(onCancel);
 
   useEffect(() => {
+    // The system dialog would be drawn above the lock screen.
+    if (isLocked) return undefined;
     DateTimePickerAndroid.open({
       ...getPickerOptions(mode, value, maximumDate),
       is24Hour: uses24HourClock,
@@ -26,7 +30,7 @@ export function AndroidDateTimePicker({
       onError: () => cancelPicker(),
     });
     return () => void DateTimePickerAndroid.dismiss(mode);
-  }, [maximumDate, mode, uses24HourClock, value]);
+  }, [isLocked, maximumDate, mode, uses24HourClock, value]);
 
   return null;
 }
