@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createTestServices } from '../test/support/createTestServices';
 import { createCareItems } from '../test/support/factories';
-import { acceptDisclaimer } from '../test/support/flows';
+import { acceptDisclaimer } from '../test/support/onboardingFlows';
 import { launchApp } from '../test/support/renderApp';
 
 beforeEach(() => {

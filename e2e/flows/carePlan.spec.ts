@@ -1,6 +1,7 @@
 import { SAMPLE_CARE_ITEMS } from '../../dev/scenarios/sampleText';
-import { openCarePlan, swipeElement } from '../support/carePlan';
+import { openCarePlan } from '../support/carePlan';
 import { expect, test } from '../support/fixtures';
+import { dragPointer, getCenter, swipeElement } from '../support/gestures';
 
 const [BOUNDARY, LIKE] = SAMPLE_CARE_ITEMS;
 
@@ -48,12 +49,11 @@ test('returns a swiped card to its position on Cancel', async ({ app, page }) =>
 test('releasing a drag does not open the form', async ({ app, page }) => {
   await openCarePlan(app, { scenario: 'pro-week' });
   const card = getCard(page, BOUNDARY);
-  const { x, y, height } = await card.boundingBox();
-
   await card.hover();
-  await page.mouse.down();
-  await page.mouse.move(x, y + height / 2, { steps: 10 });
-  await page.mouse.up();
+  const center = await getCenter(card);
+  const { x: leftX } = await card.boundingBox();
+
+  await dragPointer(page, center, { x: leftX, y: center.y });
 
   await expect(page.getByRole('alertdialog')).toBeVisible();
   await expect(page.getByRole('textbox')).toHaveCount(0);

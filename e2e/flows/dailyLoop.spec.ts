@@ -1,28 +1,15 @@
+import { completeMission, openFilledCheckIn } from '../support/checkIn';
 import { expect, test } from '../support/fixtures';
-
-async function fillCheckIn(app) {
-  await app.pressButton('Done');
-  await app.pressRole('radio', 'Went well');
-  await app.pressRole('radio', 'Effort 4 of 5');
-}
-
-async function dragPointer(page, start, end) {
-  await page.mouse.move(start.x, start.y);
-  await page.mouse.down();
-  await page.mouse.move(end.x, end.y, { steps: 12 });
-  await page.mouse.up();
-}
+import { dragPointer } from '../support/gestures';
+import { finishFirstRun } from '../support/onboarding';
 
 test('a mission completed after the first run is still done after a reload', async ({
   app,
   page,
 }) => {
   await app.openPreview();
-  for (const label of ['Continue', 'Continue', 'Continue', 'I understand', 'Not now']) {
-    await app.pressButton(label);
-  }
-  await fillCheckIn(app);
-  await app.pressButton('Save');
+  await finishFirstRun(app);
+  await completeMission(app);
 
   await page.reload();
 
@@ -53,7 +40,7 @@ for (const { locale, startX, endX } of [
 
 test('dragging the check-in sheet down closes it', async ({ app, page }) => {
   await app.openPreview({ scenario: 'first-day' });
-  await fillCheckIn(app);
+  await openFilledCheckIn(app);
   const title = page.getByRole('heading', { name: 'How did it go?' });
   const { y } = await title.boundingBox();
 
@@ -69,7 +56,7 @@ test('a 500-character note and Save both fit above the keyboard at 360×640', as
   const keyboardHeight = 260;
   await page.setViewportSize({ width: 360, height: 640 - keyboardHeight });
   await app.openPreview({ scenario: 'first-day' });
-  await fillCheckIn(app);
+  await openFilledCheckIn(app);
 
   await page.getByRole('textbox').fill('word '.repeat(99));
   await page.getByRole('textbox').pressSequentially('last.');

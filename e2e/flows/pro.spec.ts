@@ -1,11 +1,10 @@
 import { expect, test } from '../support/fixtures';
+import { finishFirstRun } from '../support/onboarding';
 import { exhaustAlternates, openProFromSettings } from '../support/proSheet';
 
 test('a purchase survives a reload', async ({ app, page }) => {
   await app.openPreview();
-  for (const label of ['Continue', 'Continue', 'Continue', 'I understand', 'Not now']) {
-    await app.pressButton(label);
-  }
+  await finishFirstRun(app);
   await exhaustAlternates(app);
   await app.pressButton('Subscribe');
   await expect(page.getByRole('heading', { name: 'Welcome to Pro' })).toBeVisible();

@@ -1,10 +1,7 @@
+import { completeMission } from '../support/checkIn';
 import { expect, test } from '../support/fixtures';
+import { getCenter } from '../support/gestures';
 import { openProgress } from '../support/progress';
-
-async function getCenter(locator) {
-  const { x, y, width, height } = await locator.boundingBox();
-  return { x: x + width / 2, y: y + height / 2 };
-}
 
 /** Returns how many different heights the first bar has in the 1.5 seconds after `runAction`. */
 async function countBarHeights(page, runAction) {
@@ -28,10 +25,7 @@ test.describe('in Arabic', () => {
     const { t } = app;
     await page.clock.setSystemTime('2027-01-11T09:00:00Z');
     await app.openPreview({ scenario: 'first-day' });
-    await app.pressButton(t('today.actions.done'));
-    await app.pressRole('radio', t('common.outcomes.well'));
-    await page.getByRole('radio').last().click();
-    await app.pressButton(t('common.save'));
+    await completeMission(app);
     await app.openTab(t('common.tabs.progress'));
 
     const bar = await getCenter(page.getByTestId(/^bar-/));
@@ -46,10 +40,10 @@ test.describe('in Arabic', () => {
 test('bars grow on opening and not on paging', async ({ app, page }) => {
   await app.openPreview({ scenario: 'free-month' });
   const openTab = () => app.openTab(app.t('common.tabs.progress'));
-  const pageBack = () => app.pressButton(app.t('progress.week.previous'));
+  const pressPreviousWeek = () => app.pressButton(app.t('progress.week.previous'));
 
   expect(await countBarHeights(page, openTab)).toBeGreaterThan(1);
-  expect(await countBarHeights(page, pageBack)).toBe(1);
+  expect(await countBarHeights(page, pressPreviousWeek)).toBe(1);
 });
 
 test('bars do not grow with reduced motion', async ({ app, page }) => {

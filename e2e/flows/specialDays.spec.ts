@@ -1,6 +1,7 @@
 import { SAMPLE_SPECIAL_DAYS } from '../../dev/scenarios/sampleText';
-import { openSpecialDays, swipeElement } from '../support/carePlan';
+import { openSpecialDays } from '../support/carePlan';
 import { expect, test } from '../support/fixtures';
+import { swipeElement } from '../support/gestures';
 
 test('a day added for this month produces the hint on Today', async ({ app, page }) => {
   const { t } = app;

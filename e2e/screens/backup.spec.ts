@@ -1,4 +1,5 @@
 import { readFileSync, writeFileSync } from 'node:fs';
+import { completeMission } from '../support/checkIn';
 import { test } from '../support/fixtures';
 import { BACKUP_FIXTURE_PATH, openSettings, pickBackupFile } from '../support/settingsFlows';
 
@@ -53,10 +54,7 @@ test('import on first run', async ({ app, page }) => {
 test('offer on Today', async ({ app, page }) => {
   const { t } = app;
   await app.openPreview({ scenario: 'free-month' });
-  await app.pressButton(t('today.actions.done'));
-  await app.pressRole('radio', t('common.outcomes.mixed'));
-  await app.pressRole('radio', t('today.checkIn.effortValue', { effort: 3, maxEffort: 5 }));
-  await app.pressButton(t('common.save'));
+  await completeMission(app, { outcome: 'mixed', effort: 3 });
   await page.getByText(t('backup.offer.description')).scrollIntoViewIfNeeded();
   await app.captureScreen('backup-offer');
 });

@@ -1,6 +1,7 @@
 import { SAMPLE_CARE_ITEMS } from '../../dev/scenarios/sampleText';
-import { openCarePlan, swipeElement } from '../support/carePlan';
+import { openCarePlan } from '../support/carePlan';
 import { test } from '../support/fixtures';
+import { scrollToElement, swipeElement } from '../support/gestures';
 
 const [BOUNDARY, LIKE] = SAMPLE_CARE_ITEMS;
 
@@ -55,7 +56,7 @@ for (const [scenario, name] of [
   test(`limit note (${scenario}) @main`, async ({ app, page }) => {
     await openCarePlan(app, { scenario });
     await page.getByRole('button', { name: LIKE.partnerWords }).waitFor();
-    await page.getByText(app.t('carePlan.limit.title')).evaluate((note) => note.scrollIntoView());
+    await scrollToElement(page.getByText(app.t('carePlan.limit.title')));
     await app.captureScreen(name);
   });
 }

@@ -1,8 +1,10 @@
+import { fillCheckIn } from '../support/checkIn';
 import { test } from '../support/fixtures';
+import { scrollToElement } from '../support/gestures';
 import { openProgress } from '../support/progress';
 
 function scrollToHeading(page, name) {
-  return page.getByRole('heading', { name }).evaluate((heading) => heading.scrollIntoView());
+  return scrollToElement(page.getByRole('heading', { name }));
 }
 
 /** Presses the first day of the week chart whose label includes `result`. */
@@ -73,8 +75,7 @@ test('first day @main', async ({ app, page }) => {
   await pressDay(page, t('progress.results.pending'));
   await app.captureScreen('progress-day-pending');
   await app.pressButton(t('progress.day.checkIn'));
-  await app.pressRole('radio', t('common.outcomes.not_done'));
-  await app.pressRole('radio', t('today.checkIn.effortValue', { effort: 1, maxEffort: 5 }));
+  await fillCheckIn(app, { outcome: 'not_done', effort: 1 });
   await app.pressButton(t('common.save'));
   await app.captureScreen('progress-day-not-done');
   await app.pressButton(t('common.back'));

@@ -1,6 +1,7 @@
 import { SAMPLE_SPECIAL_DAYS } from '../../dev/scenarios/sampleText';
 import { openSpecialDays } from '../support/carePlan';
 import { test } from '../support/fixtures';
+import { scrollToElement } from '../support/gestures';
 
 test('list and editing @main @locales', async ({ app }) => {
   await openSpecialDays(app, { scenario: 'free-month' });
@@ -36,6 +37,6 @@ test('denied permission', async ({ app }) => {
 
 test('hint on Today', async ({ app, page }) => {
   await app.openPreview({ scenario: 'pro-week' });
-  await page.getByText(app.t('specialDays.hintTitle')).evaluate((row) => row.scrollIntoView());
+  await scrollToElement(page.getByText(app.t('specialDays.hintTitle')));
   await app.captureScreen('special-days-hint');
 });

@@ -1,12 +1,11 @@
+import { openFilledCheckIn } from '../support/checkIn';
 import { expect, test } from '../support/fixtures';
 
 test('daily loop @main @locales', async ({ app, page }) => {
   const { t } = app;
   await app.openPreview({ scenario: 'free-month' });
   await app.captureScreen('today-pending');
-  await app.pressButton(t('today.actions.done'));
-  await app.pressRole('radio', t('common.outcomes.well'));
-  await app.pressRole('radio', t('today.checkIn.effortValue', { effort: 2, maxEffort: 5 }));
+  await openFilledCheckIn(app, { effort: 2 });
   await page.getByRole('textbox').fill('I wanted to jump in with advice. Waited.');
   await app.captureScreen('today-check-in');
   await app.pressButton(t('common.save'));

@@ -61,13 +61,13 @@ export const test = baseTest.extend({
       },
 
       /** Checks the layout and, under `npm run screenshots`, saves the picture `name`. */
-      async captureScreen(name, { checksLayout = true } = {}) {
+      async captureScreen(name) {
         await page.evaluate(() => document.fonts.ready);
         await page.waitForTimeout(ANIMATION_DURATION_MS);
         if (savesScreenshots) {
           await page.screenshot({ path: `build/screenshots/${testInfo.project.name}/${name}.png` });
         }
-        if (checksLayout) expect.soft(await page.evaluate(findLayoutFaults), name).toEqual([]);
+        expect.soft(await page.evaluate(findLayoutFaults), name).toEqual([]);
       },
     });
 

@@ -1,16 +1,25 @@
 import { createTestServices } from '../../test/support/createTestServices';
-import { readLatestHelpMemories, readSituationMemories } from './helpMemories';
+import { explainQuery } from '../../test/support/explainQuery';
+import {
+  readHelpMemoriesBefore,
+  readLatestHelpMemories,
+  readSituationMemories,
+} from './helpMemories';
 
 test.each([
   ['helpMemoriesBySavedAt', (database) => readLatestHelpMemories(database, 10)],
   ['helpMemoriesBySituation', (database) => readSituationMemories(database, 'argued', 10)],
 ])('reads the newest memories from the index %s without sorting', async (indexName, runQuery) => {
   const { database } = await createTestServices();
-  const execute = jest.spyOn(database, 'execute');
-  runQuery(database);
-  const [sql, parameters] = execute.mock.lastCall;
 
-  const queryPlan = database.execute(`EXPLAIN QUERY PLAN ${sql}`, parameters);
+  expect(explainQuery(database, runQuery)).toEqual([expect.stringContaining(indexName)]);
+});
 
-  expect(queryPlan).toMatchObject([{ detail: expect.stringContaining(indexName) }]);
+test('reads a later page with no scan or sort', async () => {
+  const { database } = await createTestServices();
+
+  const steps = explainQuery(database, () => readHelpMemoriesBefore(database, 'memory-1', 10));
+
+  expect(steps[0]).toMatch(/^SEARCH .* helpMemoriesBySavedAt/);
+  expect(steps.join()).not.toMatch(/SCAN|TEMP B-TREE/);
 });

@@ -27,6 +27,18 @@ export function readLatestHelpMemories(database: Database, maxCount: number): He
   return helpMemoriesTable.selectRows(database, `${NEWEST_FIRST} LIMIT ?`, [maxCount]);
 }
 
+/** Returns at most `maxCount` memories saved before the one with `id`, newest first. */
+export function readHelpMemoriesBefore(
+  database: Database,
+  id: string,
+  maxCount: number,
+): HelpMemory[] {
+  const clause = `
+    WHERE (savedAt, rowid) < (SELECT savedAt, rowid FROM helpMemories WHERE id = ?)
+    ${NEWEST_FIRST} LIMIT ?`;
+  return helpMemoriesTable.selectRows(database, clause, [id, maxCount]);
+}
+
 /** Returns at most `maxCount` memories of `situation`, newest first. */
 export function readSituationMemories(
   database: Database,

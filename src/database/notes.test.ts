@@ -1,4 +1,5 @@
 import { createTestServices } from '../../test/support/createTestServices';
+import { explainQuery } from '../../test/support/explainQuery';
 import { createDoneRecord, splitRecords } from '../../test/support/factories';
 import { readNotes } from './notes';
 
@@ -22,13 +23,8 @@ test('continues before beforeDate', async () => {
 
 test('uses index searches only, with no scan or sort', async () => {
   const database = await createDatabase();
-  const execute = jest.spyOn(database, 'execute');
-  readNotes(database, 2);
-  const [sql, parameters] = execute.mock.lastCall;
 
-  const plan = database.execute(`EXPLAIN QUERY PLAN ${sql}`, parameters);
-
-  expect(plan.map(({ detail }) => detail)).toEqual([
+  expect(explainQuery(database, () => readNotes(database, 2))).toEqual([
     expect.stringMatching(/^SEARCH missions USING INDEX/),
     expect.stringMatching(/^SEARCH checkIns USING INDEX/),
   ]);

@@ -12,7 +12,7 @@ export const FREE_LIMITS: Limits = {
   progressWeeks: 2,
 };
 
-export const PRO_LIMITS: Limits = {
+const PRO_LIMITS: Limits = {
   alternatesPerDay: Infinity,
   careItems: Infinity,
   helpMemories: Infinity,

@@ -1,5 +1,5 @@
 import { createSpecialDay } from '../../test/support/factories';
-import { findNearestTiming, sortSpecialDays, validateSpecialDayDraft } from './specialDays';
+import { findNearestTiming, sortSpecialDays } from './specialDays';
 
 describe('findNearestTiming', () => {
   test.each([
@@ -50,21 +50,5 @@ describe('sortSpecialDays', () => {
     ].map((overrides) => createSpecialDay(overrides));
 
     expect(sortSpecialDays([...expected].reverse(), '2027-11-15')).toEqual(expected);
-  });
-});
-
-describe('validateSpecialDayDraft', () => {
-  const draft = { label: 'Birthday', month: 3, window: 'unknown', headsUp: true };
-
-  test.each([
-    ['labelMissing', { label: '  ' }],
-    ['labelTooLong', { label: 'a'.repeat(61) }],
-    ['monthMissing', { month: null }],
-  ])('reports %s', (problem, changes) => {
-    expect(validateSpecialDayDraft({ ...draft, ...changes })).toEqual({ problem });
-  });
-
-  test('trims the label', () => {
-    expect(validateSpecialDayDraft({ ...draft, label: ' Birthday ' })).toEqual({ input: draft });
   });
 });

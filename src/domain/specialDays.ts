@@ -1,11 +1,9 @@
-import * as v from 'valibot';
+import { monthsInYear } from 'date-fns/constants';
 import { getMonthNumber, type CalendarDate } from './calendar';
 import { DAY_WINDOWS, type DayWindow } from './enums';
-import { SpecialDayInputSchema, type SpecialDay, type SpecialDayInput } from './schemas';
+import type { SpecialDay } from './schemas';
 
-const MONTHS_PER_YEAR = 12;
-
-export const MONTH_NUMBERS = Array.from({ length: MONTHS_PER_YEAR }, (_, index) => index + 1);
+export const MONTH_NUMBERS = Array.from({ length: monthsInYear }, (_, index) => index + 1);
 
 const DAY_RANGE_BY_WINDOW: Record<DayWindow, { firstDay: number; lastDay: number }> = {
   early: { firstDay: 1, lastDay: 10 },
@@ -30,9 +28,9 @@ function getDayOfMonth(date: CalendarDate): number {
 
 /** Returns 0 for a window of this month that has not passed, and 12 for one that has. */
 function countMonthsUntil({ month, window }: SpecialDay, today: CalendarDate): number {
-  const monthCount = (month - getMonthNumber(today) + MONTHS_PER_YEAR) % MONTHS_PER_YEAR;
+  const monthCount = (month - getMonthNumber(today) + monthsInYear) % monthsInYear;
   const hasPassed = monthCount === 0 && getDayOfMonth(today) > DAY_RANGE_BY_WINDOW[window].lastDay;
-  return hasPassed ? MONTHS_PER_YEAR : monthCount;
+  return hasPassed ? monthsInYear : monthCount;
 }
 
 /** Orders `specialDays` by their next occurrence. An unknown window comes last in its month. */
@@ -78,24 +76,4 @@ export function findNearestTiming(
 /** Returns a date in `month` of an arbitrary year, for formatting the month's name. */
 export function getDateInMonth(month: number): CalendarDate {
   return `2000-${String(month).padStart(2, '0')}-01`;
-}
-
-/** The values of a form, which may be incomplete. */
-export interface SpecialDayDraft extends Omit<SpecialDayInput, 'month'> {
-  month: number | null;
-}
-
-type SpecialDayValidation =
-  | { input: SpecialDayInput; problem?: undefined }
-  | { input?: undefined; problem: 'labelMissing' | 'labelTooLong' | 'monthMissing' };
-
-/** Returns the trimmed input of a valid `draft`, or else its first problem in form order. */
-export function validateSpecialDayDraft(draft: SpecialDayDraft): SpecialDayValidation {
-  const { month, window, headsUp } = draft;
-  const label = draft.label.trim();
-
-  if (label === '') return { problem: 'labelMissing' };
-  if (!v.is(SpecialDayInputSchema.entries.label, label)) return { problem: 'labelTooLong' };
-  if (month === null) return { problem: 'monthMissing' };
-  return { input: { label, month, window, headsUp } };
 }

@@ -18,7 +18,7 @@ export interface HelpFlow {
   lastNoticed: Observation[];
 }
 
-/** Only this many memories shape a flow, so opening one does not slow down as they accumulate. */
+/** Bounds the memories that composing a flow reads, so its cost does not grow with the table. */
 const MAX_MEMORY_COUNT = 10;
 
 /** Composes a flow for `situation`, or repeats that of `memoryId`. Writes nothing. */

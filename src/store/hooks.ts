@@ -22,9 +22,18 @@ export function useAppState<Value>(selector: (state: AppState) => Value): Value 
   return useZustandStore(useStore(), selector);
 }
 
+/** Returns the result of `query`, which must be memoized, and reruns it when `revision` changes. */
+export function useQueryAtRevision<Result>(
+  query: (database: Database) => Result,
+  revision: number,
+): Result {
+  const { database } = useStore();
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- `revision` identifies the database's content.
+  return useMemo(() => query(database), [database, query, revision]);
+}
+
 /** Returns the result of `query`, which must be memoized, and reruns it after each commit. */
 export function useQuery<Result>(query: (database: Database) => Result): Result {
-  const { database } = useStore();
   const revision = useAppState((state) => state.revision);
-  return useMemo(() => ({ revision, result: query(database) }), [database, query, revision]).result;
+  return useQueryAtRevision(query, revision);
 }

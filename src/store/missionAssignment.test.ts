@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { storedDataArbitrary } from '../../test/support/arbitraries';
 import { createTestStore } from '../../test/support/createTestStore';
 import { createEntitlement, NOW, TODAY } from '../../test/support/factories';
+import { storedDataArbitrary } from '../../test/support/storedDataArbitrary';
 import { getPrompt } from '../catalog/prompts';
 import { readUserData } from '../database/userData';
 import { listDates } from '../domain/calendar';

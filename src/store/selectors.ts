@@ -49,10 +49,13 @@ export function selectCareItem(
   return state.careItems.find(({ id }) => id === careItemId);
 }
 
+export function selectHasHeadsUp(state: AppState): boolean {
+  return state.specialDays.some(({ headsUp }) => headsUp);
+}
+
 /** Returns whether the daily reminder or a monthly heads-up is on. */
 export function selectUsesNotifications(state: AppState): boolean {
-  const hasHeadsUp = state.isPro && state.specialDays.some(({ headsUp }) => headsUp);
-  return state.settings.reminderOn || hasHeadsUp;
+  return state.settings.reminderOn || (state.isPro && selectHasHeadsUp(state));
 }
 
 export function selectCanAddCareItem(state: AppState): boolean {

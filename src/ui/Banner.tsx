@@ -2,10 +2,9 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from './Button';
-import { Card } from './Card';
-import { Icon } from './Icon';
+import { IconCard } from './IconCard';
 import { Text } from './Text';
-import { spacing, useColors, useIsLargeText } from './theme/theme';
+import { spacing, useColors } from './theme/theme';
 import { useAnnouncement } from './useAnnouncement';
 
 interface BannerProps {
@@ -19,12 +18,10 @@ interface BannerProps {
 /** A lasting condition, such as denied permission or an unreachable store, with its remedy. */
 export function Banner({ icon, type, title, message, action }: BannerProps): ReactElement {
   const colors = useColors();
-  const isLargeText = useIsLargeText();
   const { accent, container } = type === 'warning' ? colors.boundary : colors.listen;
   useAnnouncement(title ?? message);
   return (
-    <Card backgroundColor={container} contentStyle={!isLargeText && styles.row}>
-      <Icon icon={icon} color={accent} />
+    <IconCard icon={icon} iconColor={accent} backgroundColor={container}>
       <View style={styles.texts}>
         {title !== undefined && <Text weight="600">{title}</Text>}
         <Text role="alert" variant="label">
@@ -32,12 +29,11 @@ export function Banner({ icon, type, title, message, action }: BannerProps): Rea
         </Text>
         {action && <Button {...action} variant="text" style={styles.action} />}
       </View>
-    </Card>
+    </IconCard>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
   texts: { flexShrink: 1 },
   action: { alignSelf: 'flex-start', marginHorizontal: -spacing.lg, marginBottom: -spacing.md },
 });

@@ -3,10 +3,9 @@ import { useEffect, useRef, useState, type ReactElement, type ReactNode } from '
 import { I18nManager, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useI18n } from '../i18n/I18nContext';
-import { Card } from './Card';
 import { IconBadge } from './Icon';
-import { MIN_TOUCH_SIZE, radius, spacing, useColors } from './theme/theme';
-import { Touchable } from './Touchable';
+import { PressableCard } from './PressableCard';
+import { MIN_TOUCH_SIZE, spacing, useColors } from './theme/theme';
 
 interface DeletableCardProps {
   /** Read by screen readers in place of `children`. */
@@ -68,20 +67,18 @@ export function DeletableCard({
         containerStyle={[styles.swipeable, { direction: I18nManager.isRTL ? 'rtl' : 'ltr' }]}
         childrenContainerStyle={{ direction }}
       >
-        <Card backgroundColor={backgroundColor} contentStyle={styles.card}>
-          <Touchable
-            role="button"
-            aria-label={label}
-            accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
-            onAccessibilityAction={() => setIsDialogOpen(true)}
-            // A swipe that the system cancels reports no close.
-            onTouchStart={() => setIsSwiping(false)}
-            onPress={isSwiping ? undefined : () => onPress()}
-            style={[styles.content, contentStyle]}
-          >
-            {children}
-          </Touchable>
-        </Card>
+        <PressableCard
+          label={label}
+          backgroundColor={backgroundColor}
+          accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
+          onAccessibilityAction={() => setIsDialogOpen(true)}
+          // A swipe that the system cancels reports no close.
+          onTouchStart={() => setIsSwiping(false)}
+          onPress={isSwiping ? undefined : () => onPress()}
+          contentStyle={contentStyle}
+        >
+          {children}
+        </PressableCard>
       </Swipeable>
       {isDialogOpen && renderDeleteDialog(() => setIsDialogOpen(false))}
     </>
@@ -92,6 +89,4 @@ const styles = StyleSheet.create({
   // Swipeable's default would clip the card's shadow.
   swipeable: { overflow: 'visible' },
   deleteIcon: { justifyContent: 'center', paddingHorizontal: spacing.xl },
-  card: { padding: 0 },
-  content: { padding: spacing.lg, borderRadius: radius.card },
 });

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Kind } from '../domain/enums';
 import { useI18n } from '../i18n/I18nContext';
 import { radius, useColors } from './theme/theme';
 
@@ -45,6 +46,16 @@ export function IconBadge({
       <Icon {...props} size={Math.round(size * 0.54)} color={color ?? colors.primary} />
     </View>
   );
+}
+
+interface TintedBadgeProps extends Pick<IconProps, 'icon' | 'size'> {
+  tint: Kind;
+}
+
+/** An `IconBadge` in the colors of the kind `tint`. */
+export function TintedBadge({ tint, ...props }: TintedBadgeProps): ReactElement {
+  const { accent, container } = useColors()[tint];
+  return <IconBadge {...props} color={accent} backgroundColor={container} />;
 }
 
 const styles = StyleSheet.create({

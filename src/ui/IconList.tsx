@@ -2,9 +2,9 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Kind } from '../domain/enums';
-import { IconBadge } from './Icon';
+import { TintedBadge } from './Icon';
 import { Text } from './Text';
-import { spacing, useColors, useIsLargeText } from './theme/theme';
+import { spacing, useIsLargeText } from './theme/theme';
 
 interface IconListItem {
   icon: LucideIcon;
@@ -15,17 +15,12 @@ interface IconListItem {
 
 /** A list of statements, each with a colored icon. */
 export function IconList({ items }: { items: readonly IconListItem[] }): ReactElement {
-  const colors = useColors();
   const isLargeText = useIsLargeText();
   return (
     <View style={styles.list}>
       {items.map(({ icon, tint, text }) => (
         <View key={text} style={!isLargeText && styles.row}>
-          <IconBadge
-            icon={icon}
-            color={colors[tint].accent}
-            backgroundColor={colors[tint].container}
-          />
+          <TintedBadge icon={icon} tint={tint} />
           <Text>{text}</Text>
         </View>
       ))}

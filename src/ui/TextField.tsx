@@ -12,7 +12,6 @@ interface TextFieldProps extends Omit<TextInputProps, 'maxLength' | 'style'> {
   value: string;
   /** In graphemes. Longer text is reported, never truncated. */
   maxLength?: number;
-  errorMessage?: string;
   variant?: 'body' | 'quote';
 }
 
@@ -20,7 +19,6 @@ export function TextField({
   label,
   value,
   maxLength,
-  errorMessage,
   variant = 'body',
   ...inputProps
 }: TextFieldProps): ReactElement {
@@ -31,9 +29,9 @@ export function TextField({
 
   const length = getTextLength(value);
   const excessLength = length - (maxLength ?? Infinity);
-  const error = excessLength > 0 ? t('common.tooLong', { count: excessLength }) : errorMessage;
+  const isTooLong = excessLength > 0;
   const validBorderColor = isFocused ? colors.primary : colors.outline;
-  const borderColor = error ? colors.error : validBorderColor;
+  const borderColor = isTooLong ? colors.error : validBorderColor;
 
   return (
     <View style={styles.container}>
@@ -49,7 +47,7 @@ export function TextField({
             {label}
           </Text>
           {maxLength !== undefined && (
-            <Text variant="caption" color={excessLength > 0 ? colors.error : colors.textSecondary}>
+            <Text variant="caption" color={isTooLong ? colors.error : colors.textSecondary}>
               {t('common.lengthCounter', { length, maxLength })}
             </Text>
           )}
@@ -72,7 +70,7 @@ export function TextField({
           {...inputProps}
         />
       </View>
-      {error !== undefined && <ErrorText message={error} />}
+      {isTooLong && <ErrorText message={t('common.tooLong', { count: excessLength })} />}
     </View>
   );
 }

@@ -10,7 +10,7 @@ import {
 } from 'react-native';
 import { MIN_TOUCH_SIZE, useColors } from './theme/theme';
 
-interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   role: Role;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;

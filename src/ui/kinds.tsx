@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Kind } from '../domain/enums';
 import { useI18n } from '../i18n/I18nContext';
-import { Icon, IconBadge } from './Icon';
+import { Icon, TintedBadge } from './Icon';
 import { Text } from './Text';
 import { spacing, useColors } from './theme/theme';
 
@@ -21,10 +21,7 @@ export const ICON_BY_KIND: Record<Kind, LucideIcon> = {
 };
 
 export function KindBadge({ kind, size }: { kind: Kind; size?: number }): ReactElement {
-  const { accent, container } = useColors()[kind];
-  return (
-    <IconBadge icon={ICON_BY_KIND[kind]} size={size} color={accent} backgroundColor={container} />
-  );
+  return <TintedBadge icon={ICON_BY_KIND[kind]} tint={kind} size={size} />;
 }
 
 export function KindLabel({ kind }: { kind: Kind }): ReactElement {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { KINDS } from '../../src/domain/enums';
 import prompts from '../../src/i18n/locales/en/prompts.json';
-import { acceptDisclaimer } from '../support/flows';
+import { acceptDisclaimer } from '../support/onboardingFlows';
 import { renderApp } from '../support/renderApp';
 
 async function finishFirstRun() {
@@ -28,4 +28,25 @@ test('every other list is empty after the disclaimer', async () => {
     specialDays: [],
     helpMemories: [],
   });
+});
+
+test.each([
+  ['Help', 'Nothing saved yet'],
+  ['Care Plan', 'Add something your partner told you.'],
+  ['Progress', 'It starts with one small act'],
+])('%s shows its empty state after the disclaimer', async (tabName, expectedText) => {
+  const { openTab } = await finishFirstRun();
+
+  await openTab(tabName);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('Special Days shows its empty state after the disclaimer', async () => {
+  const { openTab, pressButton } = await finishFirstRun();
+
+  await openTab('Care Plan');
+  await pressButton(/^Special days/);
+
+  expect(screen.getByText('Add a day that matters.')).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { completeMission } from '../support/checkInFlows';
 import { createEntitlement, createMission } from '../support/factories';
-import { completeMission } from '../support/flows';
 import { renderApp } from '../support/renderApp';
 
 describe.each([

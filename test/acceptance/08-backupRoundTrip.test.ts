@@ -1,5 +1,5 @@
 import { V1_USER_DATA } from '../support/backupFixture';
-import { completeMission } from '../support/flows';
+import { completeMission } from '../support/checkInFlows';
 import { renderApp } from '../support/renderApp';
 import { confirmDeleteAllData, exportFile, importFileOnFirstRun } from '../support/settingsFlows';
 

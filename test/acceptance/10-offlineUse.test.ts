@@ -1,14 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { createTestServices } from '../support/createTestServices';
+import { fillNewCareItem } from '../support/carePlanFlows';
+import { completeMission } from '../support/checkInFlows';
 import { createEntitlement, createMission } from '../support/factories';
-import { completeMission } from '../support/flows';
-import { openProSheet } from '../support/openProSheet';
-import { launchApp } from '../support/renderApp';
+import { openProSheet } from '../support/proFlows';
+import { renderApp } from '../support/renderApp';
 
-async function launchOffline(options) {
-  const services = await createTestServices(options);
-  services.billing.outcome = 'unreachable';
-  return launchApp(services);
+function launchOffline(options) {
+  return renderApp({ ...options, billingFields: { outcome: 'unreachable' } });
 }
 
 describe.each([
@@ -27,9 +25,7 @@ describe.each([
     const app = await launchOffline({ entitlement });
     await app.openTab('Care Plan');
 
-    await app.pressButton('Add');
-    await app.pressRole('radio', 'Like');
-    await app.user.paste(screen.getByLabelText('Their words'), 'Tea in bed');
+    await fillNewCareItem(app, 'Like', 'Tea in bed');
     await app.pressButton('Save');
 
     expect(screen.getByText('“Tea in bed”')).toBeOnTheScreen();

@@ -1,6 +1,6 @@
 import prompts from '../../src/i18n/locales/en/prompts.json';
+import { completeMission } from '../support/checkInFlows';
 import { createMission, TODAY } from '../support/factories';
-import { completeMission } from '../support/flows';
 import { renderApp } from '../support/renderApp';
 
 test('the widget shows the pending mission’s kind and discreet text', async () => {

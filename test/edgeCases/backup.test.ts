@@ -8,7 +8,7 @@ import {
   exportFile,
   importFile,
   importFileOnFirstRun,
-  renderSettings,
+  openSettings,
 } from '../support/settingsFlows';
 
 function reverseKeys(_key, value) {
@@ -18,7 +18,7 @@ function reverseKeys(_key, value) {
 
 test('emoji, quotes, newlines and template syntax are displayed as typed after a round trip', async () => {
   const careItem = createCareItem({ partnerWords: 'Чай ☕ 👩‍❤️‍👨 "a" \'b\'\n{{count}} $t(x) <b>' });
-  const app = await renderSettings({ careItems: [careItem] });
+  const app = await openSettings({ careItems: [careItem] });
   await exportFile(app);
   await confirmDeleteAllData(app);
 
@@ -30,7 +30,7 @@ test('emoji, quotes, newlines and template syntax are displayed as typed after a
 });
 
 test('a cancelled save keeps lastBackupAt and shows no message', async () => {
-  const app = await renderSettings({ settings: { lastBackupAt: V1_SAVED_AT } });
+  const app = await openSettings({ settings: { lastBackupAt: V1_SAVED_AT } });
   jest.spyOn(app.services.backupFiles, 'saveFile').mockResolvedValue('cancelled');
 
   await exportFile(app);
@@ -40,7 +40,7 @@ test('a cancelled save keeps lastBackupAt and shows no message', async () => {
 });
 
 test('a failed save keeps lastBackupAt and shows an error', async () => {
-  const app = await renderSettings({ settings: { lastBackupAt: V1_SAVED_AT } });
+  const app = await openSettings({ settings: { lastBackupAt: V1_SAVED_AT } });
   jest.spyOn(app.services.backupFiles, 'saveFile').mockRejectedValue(new Error('ENOSPC'));
 
   await exportFile(app);
@@ -64,7 +64,7 @@ test.each([
 });
 
 test('only the imported reminder time is scheduled', async () => {
-  const app = await renderSettings({ settings: { reminderOn: true, reminderTime: '08:00' } });
+  const app = await openSettings({ settings: { reminderOn: true, reminderTime: '08:00' } });
 
   await importFile(app, BACKUP_V1_TEXT);
 
@@ -74,7 +74,7 @@ test('only the imported reminder time is scheduled', async () => {
 });
 
 test('an import refreshes the widget', async () => {
-  const app = await renderSettings(splitRecords([createDoneRecord()]));
+  const app = await openSettings(splitRecords([createDoneRecord()]));
 
   await importFile(app, BACKUP_V1_TEXT);
 

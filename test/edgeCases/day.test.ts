@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { getWeekStart, listDates } from '../../src/domain/calendar';
 import { createI18n } from '../../src/i18n/createI18n';
+import { completeMission, fillCheckIn } from '../support/checkInFlows';
 import { createMission } from '../support/factories';
-import { completeMission, fillCheckIn } from '../support/flows';
 import { advanceTimers, renderApp } from '../support/renderApp';
 
 const NINTH_DONE_TENTH_PENDING = [

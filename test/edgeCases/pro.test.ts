@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { getPrompt, PROMPTS } from '../../src/catalog/prompts';
 import { readEntitlement } from '../../src/database/entitlement';
 import { createAppStorePurchase, createGooglePlayPurchase } from '../fakes/fakeIapModule';
+import { openCarePlan } from '../support/carePlanFlows';
 import { createTestServices } from '../support/createTestServices';
 import { createTestStore } from '../support/createTestStore';
 import {
@@ -16,24 +17,25 @@ import { setUpStoreBilling } from '../support/setUpStoreBilling';
 const careItems = createCareItems(5);
 
 /** Launches with a cached Pro entitlement that the store no longer lists. */
-async function openCarePlan({ now, billingFields } = {}) {
+function openLapsedCarePlan({ now, billingFields } = {}) {
   const entitlement = createEntitlement({ expiresAt: '2027-01-08T09:00:00.000Z' });
-  const services = await createTestServices({ now, entitlement, careItems });
-  Object.assign(services.billing, { subscription: null, ...billingFields });
-  const app = await launchApp(services);
-  await app.openTab('Care Plan');
-  return app;
+  return openCarePlan({
+    now,
+    entitlement,
+    careItems,
+    billingFields: { subscription: null, ...billingFields },
+  });
 }
 
 describe('five Care Items, and the store reports no subscription', () => {
   test('all five are visible', async () => {
-    await openCarePlan();
+    await openLapsedCarePlan();
 
     expect(screen.getAllByText(/Something they said/)).toHaveLength(5);
   });
 
   test('an item beyond the free limit is editable', async () => {
-    const app = await openCarePlan();
+    const app = await openLapsedCarePlan();
 
     await app.pressButton(new RegExp(careItems[4].partnerWords));
     await app.user.paste(screen.getByLabelText('Their words'), 'Tea in bed');
@@ -45,7 +47,7 @@ describe('five Care Items, and the store reports no subscription', () => {
   });
 
   test('Add opens the Pro sheet', async () => {
-    const app = await openCarePlan();
+    const app = await openLapsedCarePlan();
 
     await app.pressButton('Add');
 
@@ -75,7 +77,7 @@ describe('the offline cache lists no subscription and the product fetch fails', 
     ['at the end of grace', '2027-01-11T09:00:00Z', 'Subscribe'],
   ])('%s (%s), Add leads to %s', async (_name, now, expectedButton) => {
     const getProducts = jest.fn().mockRejectedValue(new Error('Network is down'));
-    const app = await openCarePlan({ now, billingFields: { getProducts } });
+    const app = await openLapsedCarePlan({ now, billingFields: { getProducts } });
 
     await app.pressButton('Add');
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createDoneRecord, createMission, splitRecords } from '../support/factories';
-import { getDayButtons, openProgress } from '../support/progress';
+import { getDayButtons, openProgress } from '../support/progressFlows';
 import { advanceTimers, renderApp } from '../support/renderApp';
 
 test.each([

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { completeMission } from '../support/checkInFlows';
 import { createTestServices } from '../support/createTestServices';
-import { completeMission } from '../support/flows';
 import { launchApp, renderApp } from '../support/renderApp';
 
 const settings = { reminderOn: true, reminderTime: '20:00' };

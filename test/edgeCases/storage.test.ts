@@ -16,7 +16,7 @@ import {
   TODAY,
 } from '../support/factories';
 import { launchApp } from '../support/renderApp';
-import { importFile, renderSettings } from '../support/settingsFlows';
+import { importFile, openSettings } from '../support/settingsFlows';
 
 const STORED_RECORDS = {
   ...splitRecords([createDoneRecord({ date: '2027-01-08', note: 'I waited.' })]),
@@ -62,7 +62,7 @@ test.each([
 );
 
 test('an import that throws midway shows an error and keeps every row', async () => {
-  const app = await renderSettings(STORED_RECORDS);
+  const app = await openSettings(STORED_RECORDS);
   const expectedData = app.readData();
   app.services.database.failWhen((sql) => sql.includes('INSERT INTO checkIns'));
 

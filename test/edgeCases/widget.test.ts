@@ -1,6 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import prompts from '../../src/i18n/locales/en/prompts.json';
-import { completeMission } from '../support/flows';
+import { completeMission } from '../support/checkInFlows';
 import { renderApp } from '../support/renderApp';
 
 test('after midnight with the app closed, the widget shows the mission that the app then creates', async () => {
@@ -20,11 +20,11 @@ test('after midnight with the app closed, the widget shows the mission that the 
 test.each(['widget', 'notifications'])(
   'a press reported by the %s service opens Today',
   async (serviceName) => {
-    const { openTab, pressButton, services } = await renderApp();
+    const { emitPress, openTab, pressButton } = await renderApp();
     await openTab('Help');
     await pressButton('Settings');
 
-    await act(async () => services[serviceName].emitPress());
+    await emitPress(serviceName);
 
     expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
   },

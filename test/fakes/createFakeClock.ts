@@ -1,6 +1,6 @@
 import { tzOffset } from '@date-fns/tz';
 
-/** A clock that stands still until `setTime` or `setTimeZone` moves it. */
+/** A fixed clock that only `setTime` and `setTimeZone` change. */
 export function createFakeClock(timestamp, initialTimeZone = 'UTC') {
   let epochMs = new Date(timestamp).getTime();
   let timeZone = initialTimeZone;

@@ -1,4 +1,5 @@
 import { format } from 'node:util';
+import { setPhoneWindow } from './window';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -7,6 +8,8 @@ jest.mock(
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
+
+beforeEach(() => setPhoneWindow());
 
 let consoleMessages = [];
 

@@ -19,6 +19,7 @@ import { NOW } from './factories';
 /**
  * Returns fake services around real SQLite. Unless `isFreshInstall`, the first run is complete and
  * the database holds `settings` and `records`: missions, checkIns, careItems and so on.
+ * `billingFields` override the fields of the fake store.
  */
 export async function createTestServices({
   isFreshInstall = false,
@@ -27,6 +28,7 @@ export async function createTestServices({
   languageTags = ['en-US'],
   regionCode = 'US',
   entitlement = null,
+  billingFields = {},
   appLockOn = false,
   settings = {},
   ...records
@@ -54,7 +56,7 @@ export async function createTestServices({
     logError: jest.fn(),
     appLifecycle: createFakeAppLifecycle(),
     backupFiles: createFakeBackupFiles(),
-    billing: createFakeBilling(clock, entitlement),
+    billing: Object.assign(createFakeBilling(clock, entitlement), billingFields),
     clock,
     deviceAuthentication: { authenticate: jest.fn().mockResolvedValue('authenticated') },
     localization: createFakeLocalization({ languageTags, regionCode, uses24HourClock: true }),

@@ -117,3 +117,12 @@ export function createEntitlement(overrides = {}) {
     ...overrides,
   };
 }
+
+export function createSubscription(overrides = {}) {
+  return {
+    productId: 'pro_monthly',
+    expiresAt: '2027-02-01T00:00:00.000Z',
+    willRenew: true,
+    ...overrides,
+  };
+}

@@ -39,6 +39,11 @@ export async function launchApp(services) {
       services.clock.setTime(timestamp);
       await setForeground(true);
     },
+    /** Reports a press from `serviceName`, which is `widget` or `notifications`. */
+    async emitPress(serviceName) {
+      await act(async () => services[serviceName].emitPress());
+      await advanceTimers();
+    },
     async relaunchApp() {
       await screen.unmount();
       await launchApp(services);

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { renderApp } from './renderApp';
 
-export async function renderSettings(options) {
+export async function openSettings(options) {
   const app = await renderApp(options);
   await app.pressButton('Settings');
   return app;

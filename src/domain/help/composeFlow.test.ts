@@ -2,13 +2,7 @@ import fc from 'fast-check';
 
 import { HELP_CARDS } from '../../catalog/help';
 import { SITUATIONS, TOPICS } from '../enums';
-import {
-  composeFlow,
-  MAX_FLOW_LENGTH,
-  MIN_FLOW_LENGTH,
-  rebuildFlow,
-  type SavedFlow,
-} from './composeFlow';
+import { composeFlow, rebuildFlow, type SavedFlow } from './composeFlow';
 import { HELP_STAGES, type HelpCard } from './helpCard';
 import { OBSERVATIONS } from './observations';
 
@@ -59,8 +53,8 @@ describe.each([
       fc.property(optionsArbitrary, (options) => {
         const flow = createFlow(options);
 
-        expect(flow.length).toBeGreaterThanOrEqual(MIN_FLOW_LENGTH);
-        expect(flow.length).toBeLessThanOrEqual(MAX_FLOW_LENGTH);
+        expect(flow.length).toBeGreaterThanOrEqual(3);
+        expect(flow.length).toBeLessThanOrEqual(5);
       }),
       PROPERTY_PARAMETERS,
     );

@@ -1,10 +1,7 @@
 import type { Situation, Topic } from '../enums';
-import { pickUniform } from '../random';
+import { pickUniform, type RandomSource } from '../random';
 import { HELP_STAGES, type HelpCard } from './helpCard';
 import type { Observation } from './observations';
-
-export const MIN_FLOW_LENGTH = 3;
-export const MAX_FLOW_LENGTH = HELP_STAGES.length;
 
 /** The fields of a Help memory that flow composition reads. */
 export interface SavedFlow {
@@ -18,8 +15,7 @@ interface ComposeFlowOptions {
   situation: Situation;
   blockedTopics: readonly Topic[];
   memories: readonly SavedFlow[];
-  /** Returns a number in [0, 1). */
-  getRandom: () => number;
+  getRandom: RandomSource;
 }
 
 interface SavedFlowOptions {

@@ -1,4 +1,5 @@
 import { assign, setup } from 'xstate';
+import { toggleValue } from '../toggleValue';
 import { OBSERVATIONS, type Observation } from './observations';
 
 interface FlowContext {
@@ -16,14 +17,6 @@ type FlowEvent =
   | { type: 'toggleObservation'; observation: Observation }
   | { type: 'reachLimit' }
   | { type: 'selectMemory'; memoryId: string };
-
-function toggleObservation(noticed: Observation[], toggled: Observation): Observation[] {
-  return noticed.includes(toggled)
-    ? noticed.filter((observation) => observation !== toggled)
-    : OBSERVATIONS.filter(
-        (observation) => observation === toggled || noticed.includes(observation),
-      );
-}
 
 /** The cards, then "What did you notice?", then, at the free limit, the memory to replace. */
 export const flowMachine = setup({
@@ -55,7 +48,8 @@ export const flowMachine = setup({
       on: {
         toggleObservation: {
           actions: assign({
-            noticed: ({ context, event }) => toggleObservation(context.noticed, event.observation),
+            noticed: ({ context, event }) =>
+              toggleValue(context.noticed, event.observation, OBSERVATIONS),
           }),
         },
         reachLimit: 'replacing',

@@ -11,7 +11,7 @@ import type { Observation } from './observations';
  * - `close`: what to do after the conversation.
  */
 export const HELP_STAGES = ['settle', 'open', 'reflect', 'respond', 'close'] as const;
-export type HelpStage = (typeof HELP_STAGES)[number];
+type HelpStage = (typeof HELP_STAGES)[number];
 
 export interface HelpCard {
   /** Permanent: Help memories store it. Also the key of the card's text in `helpCards.json`. */

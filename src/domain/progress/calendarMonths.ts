@@ -10,7 +10,7 @@ import {
 import { addCalendarWeeks, type WeekRange } from './weeks';
 
 /** A date's position in its month's grid, which has one row per week. */
-export interface MonthCell {
+interface MonthCell {
   date: CalendarDate;
   rowIndex: number;
   columnIndex: number;

@@ -32,8 +32,8 @@ function listKindSamples<Item extends DayRecord>(records: readonly Item[]): Kind
   })).filter((sample) => sample.records.length >= MIN_SAMPLE_SIZE);
 }
 
-/** Returns the item that outscores all others by more than `minGap`. A single item has no lead. */
-function findLeader<Item>(
+/** Returns the item whose score exceeds all others by over `minGap`. Null for a single item. */
+function findUniqueMaximum<Item>(
   items: readonly Item[],
   getScore: (item: Item) => number,
   minGap = 0,
@@ -59,9 +59,11 @@ export function findBestOutcomeKind(history: readonly DayRecord[]): OutcomeCount
     wellCount: records.filter(hasGoneWell).length,
     checkInCount: records.length,
   }));
-  const leader = findLeader(counts, getWellRate);
-  if (!leader || leader !== findLeader(counts, getSmoothedWellRate)) return null;
-  return leader.wellCount >= MIN_WELL_COUNT && getWellRate(leader) > 0.5 ? leader : null;
+  const bestCounts = findUniqueMaximum(counts, getWellRate);
+  if (!bestCounts || bestCounts !== findUniqueMaximum(counts, getSmoothedWellRate)) return null;
+  return bestCounts.wellCount >= MIN_WELL_COUNT && getWellRate(bestCounts) > 0.5
+    ? bestCounts
+    : null;
 }
 
 /** Returns the kind that takes the least effort, or null for a near tie or too few acts. */
@@ -71,5 +73,5 @@ export function findLowestEffortKind(history: readonly DayRecord[]): EffortCount
     meanEffort: getMeanEffort(records),
     actCount: records.length,
   }));
-  return findLeader(counts, ({ meanEffort }) => -meanEffort, MIN_EFFORT_GAP);
+  return findUniqueMaximum(counts, ({ meanEffort }) => -meanEffort, MIN_EFFORT_GAP);
 }

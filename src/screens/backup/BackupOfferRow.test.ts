@@ -34,11 +34,18 @@ test.each([
   expect(queryOffer()).not.toBeOnTheScreen();
 });
 
-test('exports with one tap and then disappears', async () => {
+test('exports with one tap', async () => {
   const { pressButton, services } = await renderDoneDays({ recordCount: 14 });
 
   await pressButton(/^Save a backup/);
 
   expect(JSON.parse(services.backupFiles.fileText).checkIns).toHaveLength(14);
+});
+
+test('is hidden after an export', async () => {
+  const { pressButton } = await renderDoneDays({ recordCount: 14 });
+
+  await pressButton(/^Save a backup/);
+
   expect(queryOffer()).not.toBeOnTheScreen();
 });

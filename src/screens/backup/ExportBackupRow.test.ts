@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { exportFile, renderSettings } from '../../../test/support/settingsFlows';
+import { exportFile, openSettings } from '../../../test/support/settingsFlows';
 
 test('says that anyone who has the file can read it', async () => {
-  const { pressButton } = await renderSettings();
+  const { pressButton } = await openSettings();
 
   await pressButton('Export a backup, Not saved yet');
 
@@ -10,7 +10,7 @@ test('says that anyone who has the file can read it', async () => {
 });
 
 test('is busy before it reads the database', async () => {
-  const { pressButton, services } = await renderSettings();
+  const { pressButton, services } = await openSettings();
   await pressButton(/^Export a backup/);
   const execute = jest.spyOn(services.database, 'execute');
 
@@ -21,13 +21,13 @@ test('is busy before it reads the database', async () => {
 });
 
 test('confirms a saved backup', async () => {
-  await exportFile(await renderSettings());
+  await exportFile(await openSettings());
 
   expect(screen.getByRole('alert')).toHaveTextContent('Your backup was saved.');
 });
 
 test('shows the last backup’s date in the device’s zone', async () => {
-  await renderSettings({
+  await openSettings({
     timeZone: 'Asia/Tokyo',
     settings: { lastBackupAt: '2027-01-02T18:30:00.000Z' },
   });

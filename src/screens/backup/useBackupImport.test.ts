@@ -6,24 +6,24 @@ import {
   importFile,
   importFileOnFirstRun,
   pickFile,
-  renderSettings,
+  openSettings,
 } from '../../../test/support/settingsFlows';
 import { MAX_BACKUP_BYTE_COUNT } from '../../domain/backup/backupFormat';
 
 test('shows the backup’s date before replacing', async () => {
-  await pickFile(await renderSettings(), BACKUP_V1_TEXT);
+  await pickFile(await openSettings(), BACKUP_V1_TEXT);
 
   expect(screen.getByText(/saved on January 2, 2027/)).toBeOnTheScreen();
 });
 
 test('shows the backup’s record counts beside the current ones', async () => {
-  await pickFile(await renderSettings({ careItems: createCareItems(2) }), BACKUP_V1_TEXT);
+  await pickFile(await openSettings({ careItems: createCareItems(2) }), BACKUP_V1_TEXT);
 
   expect(screen.getByLabelText('Care Plan, Now: 2, In the backup: 4')).toBeOnTheScreen();
 });
 
 test('changes nothing when the confirmation is cancelled', async () => {
-  const app = await renderSettings({ careItems: createCareItems(2) });
+  const app = await openSettings({ careItems: createCareItems(2) });
   const expectedData = app.readData();
   await pickFile(app, BACKUP_V1_TEXT);
 
@@ -33,7 +33,7 @@ test('changes nothing when the confirmation is cancelled', async () => {
 });
 
 test('is busy before it writes to the database', async () => {
-  const app = await renderSettings();
+  const app = await openSettings();
   await pickFile(app, BACKUP_V1_TEXT);
   const execute = jest.spyOn(app.services.database, 'execute');
 
@@ -44,7 +44,7 @@ test('is busy before it writes to the database', async () => {
 });
 
 test('confirms an imported backup', async () => {
-  await importFile(await renderSettings(), BACKUP_V1_TEXT);
+  await importFile(await openSettings(), BACKUP_V1_TEXT);
 
   expect(screen.getByRole('alert')).toHaveTextContent('Your backup was imported.');
 });
@@ -56,13 +56,13 @@ test('continues to Today after an import on first run', async () => {
 });
 
 test('can start again after the picker is cancelled', async () => {
-  await pickFile(await renderSettings(), null);
+  await pickFile(await openSettings(), null);
 
   expect(screen.getByRole('button', { name: 'Import a backup' })).toBeEnabled();
 });
 
 test('shows an error when the file cannot be read', async () => {
-  const { pressButton, services } = await renderSettings();
+  const { pressButton, services } = await openSettings();
   jest.spyOn(services.backupFiles, 'pickFile').mockRejectedValue(new Error('EIO'));
 
   await pressButton('Import a backup');
@@ -78,7 +78,7 @@ test.each([
   ['Part of the backup is missing', editBackup((file) => delete file.missions)],
   ['Check-in 3 in the file isn’t valid', editBackup((file) => (file.checkIns[2].effort = 9))],
 ])('explains a refusal with “%s”', async (message, fileText) => {
-  await pickFile(await renderSettings(), fileText);
+  await pickFile(await openSettings(), fileText);
 
   expect(screen.getByText(message, { exact: false })).toBeOnTheScreen();
 });

@@ -4,13 +4,13 @@ import {
   openCarePlan,
   typePartnerWords,
 } from '../../../test/support/carePlanFlows';
+import { fillCheckIn } from '../../../test/support/checkInFlows';
 import {
   createCareItem,
   createCareItems,
   createEntitlement,
   TODAY,
 } from '../../../test/support/factories';
-import { fillCheckIn } from '../../../test/support/flows';
 import { renderApp } from '../../../test/support/renderApp';
 
 async function openFilledForm(options) {

@@ -1,6 +1,6 @@
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useState, type ReactElement } from 'react';
-import { validateCareItemDraft } from '../../domain/carePlan';
+import { validateCareItemDraft } from '../../domain/careItemDraft';
 import { CARE_CATEGORIES } from '../../domain/enums';
 import { MAX_CARE_NOTE_LENGTH, MAX_PARTNER_WORDS_LENGTH } from '../../domain/textLength';
 import { useI18n } from '../../i18n/I18nContext';
@@ -8,6 +8,7 @@ import type { RouteProps } from '../../navigation/routes';
 import { addCareItem, updateCareItem } from '../../store/commands/careItems';
 import { useStore } from '../../store/hooks';
 import { selectCareItem } from '../../store/selectors';
+import { ICON_BY_CATEGORY } from '../../ui/careCategories';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
 import { RadioTiles } from '../../ui/RadioTiles';
@@ -17,7 +18,6 @@ import { EditorScreen } from '../shared/EditorScreen';
 import { useDiscardGuard } from '../shared/useDiscardGuard';
 import { useOpenProSheet } from '../shared/useOpenProSheet';
 import { useRunCommand } from '../shared/useRunCommand';
-import { ICON_BY_CATEGORY } from './categoryIcons';
 import { DeleteCareItemDialog } from './DeleteCareItemDialog';
 import { HeardOnRow } from './HeardOnRow';
 import { TopicPicker } from './TopicPicker';
@@ -35,7 +35,7 @@ export function CareItemFormScreen({ route }: RouteProps<'CareItemForm'>): React
   const { draft, hasChanges, updateDraft, changeWords } = controls;
   const [isNoteVisible, setIsNoteVisible] = useState(draft.note !== '');
   const { discardDialog, submitForm, closeForm } = useDiscardGuard(hasChanges);
-  const { input, problem } = validateCareItemDraft(draft);
+  const { input, errorCode } = validateCareItemDraft(draft);
 
   /** Returns whether the item was stored. Pro can lapse while the form is open. */
   function writeCareItem(): boolean {
@@ -57,7 +57,7 @@ export function CareItemFormScreen({ route }: RouteProps<'CareItemForm'>): React
   return (
     <EditorScreen
       title={t('carePlan.form.title')}
-      problemMessage={problem && t(`carePlan.form.problems.${problem}`)}
+      errorMessage={errorCode && t(`carePlan.form.problems.${errorCode}`)}
       onSave={submitCareItem}
       renderDeleteDialog={
         savedItem &&

@@ -57,7 +57,7 @@ test('first renders as many cards with 300 items as with 30', async () => {
   expect(cardCounts[1]).toBe(cardCounts[0]);
 });
 
-test.each([0, 300])('offers Special Days without scrolling with %i items', async (itemCount) => {
+test.each([0, 300])('links to Special Days with %i items', async (itemCount) => {
   await openCarePlan({ careItems: createCareItems(itemCount) });
 
   expect(screen.getByRole('button', { name: /^Special days/ })).toBeOnTheScreen();

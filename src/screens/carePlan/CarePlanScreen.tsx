@@ -6,6 +6,7 @@ import type { CareItem } from '../../domain/schemas';
 import { useI18n } from '../../i18n/I18nContext';
 import { useAppState } from '../../store/hooks';
 import { Button } from '../../ui/Button';
+import { ICON_BY_CATEGORY } from '../../ui/careCategories';
 import { IllustratedMessage } from '../../ui/IllustratedMessage';
 import { Screen, screenStyles } from '../../ui/Screen';
 import { SectionHeader } from '../../ui/Section';
@@ -14,7 +15,6 @@ import { TabHeader } from '../shared/headers';
 import { useOpenCareItemForm } from '../shared/useOpenCareItemForm';
 import { SpecialDaysLink } from '../specialDays/SpecialDaysLink';
 import { CareItemCard } from './CareItemCard';
-import { ICON_BY_CATEGORY } from './categoryIcons';
 import { LimitNote } from './LimitNote';
 
 /** Lets the end of the list scroll clear of the floating button. */

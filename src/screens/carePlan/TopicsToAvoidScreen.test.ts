@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { createCareItem } from '../../../test/support/factories';
-import { renderApp } from '../../../test/support/renderApp';
+import { openSettings } from '../../../test/support/settingsFlows';
 
 async function openTopicsToAvoid(options) {
-  const app = await renderApp(options);
-  await app.pressButton('Settings');
+  const app = await openSettings(options);
   await app.pressButton(/^Topics to avoid/);
   return app;
 }

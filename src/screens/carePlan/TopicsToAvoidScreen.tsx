@@ -1,8 +1,9 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getBoundaryByTopic, setTopicSelection } from '../../domain/carePlan';
+import { getBoundaryByTopic } from '../../domain/carePlan';
 import { TOPICS, type Topic } from '../../domain/enums';
 import type { CareItem } from '../../domain/schemas';
+import { toggleValue } from '../../domain/toggleValue';
 import { useI18n } from '../../i18n/I18nContext';
 import { updateSettings } from '../../store/commands/settings';
 import { useAppState } from '../../store/hooks';
@@ -45,9 +46,9 @@ export function TopicsToAvoidScreen(): ReactElement {
   const boundaryByTopic = useMemo(() => getBoundaryByTopic(careItems), [careItems]);
   const selectableTopics = TOPICS.filter((topic) => !boundaryByTopic.has(topic));
 
-  function setIsBlocked(topic: Topic, isBlocked: boolean): Promise<void> {
+  function toggleTopic(topic: Topic): Promise<void> {
     return runCommand((store) =>
-      updateSettings(store, { blockedTopics: setTopicSelection(blockedTopics, topic, isBlocked) }),
+      updateSettings(store, { blockedTopics: toggleValue(blockedTopics, topic, TOPICS) }),
     );
   }
 
@@ -76,7 +77,7 @@ export function TopicsToAvoidScreen(): ReactElement {
                 icon={ICON_BY_TOPIC[topic]}
                 title={t(`carePlan.topics.${topic}`)}
                 isOn={blockedTopics.includes(topic)}
-                onChange={(isOn) => setIsBlocked(topic, isOn)}
+                onChange={() => toggleTopic(topic)}
               />
             ))}
           </ListGroup>

@@ -1,9 +1,10 @@
 import memoizeOne from 'memoize-one';
 import { useState } from 'react';
 import type { CalendarDate } from '../../domain/calendar';
-import { setTopicSelection, type CareItemDraft } from '../../domain/carePlan';
-import type { Topic } from '../../domain/enums';
+import type { CareItemDraft } from '../../domain/careItemDraft';
+import { TOPICS, type Topic } from '../../domain/enums';
 import type { CareItem } from '../../domain/schemas';
+import { toggleValue } from '../../domain/toggleValue';
 import { createLocaleTopicMatcher } from '../../i18n/createLocaleTopicMatcher';
 import { useI18n } from '../../i18n/I18nContext';
 import { useAppState } from '../../store/hooks';
@@ -65,7 +66,7 @@ export function useCareItemDraft(savedItem: CareItem | undefined): CareItemDraft
       updateDraft({ topics });
     },
     toggleTopic(topic) {
-      const topics = setTopicSelection(draft.topics, topic, !draft.topics.includes(topic));
+      const topics = toggleValue(draft.topics, topic, TOPICS);
       setIsPreselecting(false);
       updateDraft({ topics, isWithoutTopic: false });
     },

@@ -95,7 +95,7 @@ function TimedCue({ elapsedMs, text, startMs, endMs }: TimedCueProps): ReactElem
   );
 }
 
-/** A sun whose rings swell and recede at a slow breathing pace. Static with reduced motion. */
+/** Rings that scale up and down once per `CYCLE_DURATION_MS`. Static with reduced motion. */
 export function BreathingArtwork({ tint }: { tint: Kind }): ReactElement {
   const { t } = useI18n();
   const isMotionReduced = useReducedMotion();

@@ -9,7 +9,7 @@ import { useI18n } from '../../i18n/I18nContext';
 import type { RouteProps } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { Icon, IconBadge } from '../../ui/Icon';
+import { Icon, TintedBadge } from '../../ui/Icon';
 import { Screen } from '../../ui/Screen';
 import { Heading, Text } from '../../ui/Text';
 import { spacing, useColors, useIsLargeText } from '../../ui/theme/theme';
@@ -74,16 +74,7 @@ export function CrisisScreen({ navigation }: RouteProps<'Crisis'>): ReactElement
       </Card>
       <Card contentStyle={styles.cardContent}>
         {CONCERNS.map(({ id, icon, tint }) => (
-          <IconRow
-            key={id}
-            icon={
-              <IconBadge
-                icon={icon}
-                color={colors[tint].accent}
-                backgroundColor={colors[tint].container}
-              />
-            }
-          >
+          <IconRow key={id} icon={<TintedBadge icon={icon} tint={tint} />}>
             <Text variant="label" weight="600">
               {t(`help.crisis.${id}.title`)}
             </Text>

@@ -62,11 +62,10 @@ test('Android back leaves the flow from the first card', async () => {
 });
 
 test('a widget tap leaves a later card for Today', async () => {
-  const { pressButton, services } = await startFlow();
+  const { emitPress, pressButton } = await startFlow();
   await pressButton('Next');
 
-  await act(async () => services.widget.emitPress());
-  await advanceTimers();
+  await emitPress('widget');
 
   expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
 });

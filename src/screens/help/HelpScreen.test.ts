@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
-import { createHelpMemory } from '../../../test/support/factories';
-import { answerQuestion, openHelp } from '../../../test/support/helpFlows';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createEntitlement, createHelpMemory } from '../../../test/support/factories';
+import { advanceToQuestion, answerQuestion, openHelp } from '../../../test/support/helpFlows';
+import { PAGE_SIZE } from '../shared/usePagedQuery';
 
 function getMemorySummaries() {
   return screen.getAllByText(/^January/).map(({ props }) => props.children);
@@ -32,8 +33,45 @@ test('dates a memory in the device’s time zone', async () => {
   expect(getMemorySummaries()).toEqual(['January 4']);
 });
 
-test('renders at most one page of 500 memories on opening', async () => {
-  await openHelp({ helpMemories: Array.from({ length: 500 }, () => createHelpMemory()) });
+describe('paging', () => {
+  function createHelpMemories(count) {
+    return Array.from({ length: count }, () => createHelpMemory());
+  }
 
-  expect(getMemorySummaries().length).toBeLessThanOrEqual(30);
+  function getLoadedMemories() {
+    return screen.getByTestId('memories').props.data;
+  }
+
+  function scrollToEnd() {
+    return fireEvent(screen.getByTestId('memories'), 'endReached');
+  }
+
+  test('opens with one page', async () => {
+    await openHelp({ helpMemories: createHelpMemories(2 * PAGE_SIZE) });
+
+    expect(getLoadedMemories()).toHaveLength(PAGE_SIZE);
+  });
+
+  test('appends the next page in order when savedAt is equal', async () => {
+    const helpMemories = createHelpMemories(2 * PAGE_SIZE);
+    await openHelp({ helpMemories });
+
+    await scrollToEnd();
+
+    expect(getLoadedMemories()).toEqual([...helpMemories].reverse());
+  });
+
+  test('keeps the oldest memory of a fully loaded list when another is saved', async () => {
+    const app = await openHelp({
+      helpMemories: createHelpMemories(PAGE_SIZE + 1),
+      entitlement: createEntitlement(),
+    });
+    await scrollToEnd();
+    await app.pressButton('We argued');
+    await advanceToQuestion(app);
+
+    await app.pressButton('Save');
+
+    expect(getLoadedMemories()).toHaveLength(PAGE_SIZE + 2);
+  });
 });

@@ -31,10 +31,11 @@ function MemoryRow({ memory }: { memory: HelpMemory }): ReactElement {
 
 export function HelpScreen(): ReactElement {
   const { t } = useI18n();
-  const { memories, loadNextPage } = useHelpMemories();
+  const { rows: memories, loadNextPage } = useHelpMemories();
   return (
     <Screen layout="tab" isScrollable={false}>
       <FlatList
+        testID="memories"
         data={memories}
         renderItem={({ item }) => <MemoryRow memory={item} />}
         onEndReached={loadNextPage}

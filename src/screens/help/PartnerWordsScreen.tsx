@@ -1,5 +1,3 @@
-import Hand from 'lucide-react-native/icons/hand';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 import type { CareItem } from '../../domain/schemas';
@@ -7,6 +5,7 @@ import { useI18n } from '../../i18n/I18nContext';
 import type { RouteProps } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { ICON_BY_CATEGORY } from '../../ui/careCategories';
 import { HeroCard } from '../../ui/HeroCard';
 import { Screen, screenStyles } from '../../ui/Screen';
 import { SectionHeader } from '../../ui/Section';
@@ -30,8 +29,8 @@ export function PartnerWordsScreen({ navigation }: RouteProps<'PartnerWords'>): 
   const { t } = useI18n();
   const { boundaries, asks } = usePartnerWords();
   const sections = [
-    { title: t('help.partnerWords.boundaries'), icon: Hand, data: boundaries },
-    { title: t('help.partnerWords.asks'), icon: MessageCircle, data: asks },
+    { title: t('help.partnerWords.boundaries'), icon: ICON_BY_CATEGORY.boundary, data: boundaries },
+    { title: t('help.partnerWords.asks'), icon: ICON_BY_CATEGORY.ask, data: asks },
   ];
 
   return (

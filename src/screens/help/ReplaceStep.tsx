@@ -49,7 +49,7 @@ export function ReplaceStep({
   const { t } = useI18n();
   const { container } = useColors()[TINT_BY_SITUATION[situation]];
   const exitFlow = useExitFlow();
-  const { memories, loadNextPage } = useHelpMemories();
+  const { rows: memories, loadNextPage } = useHelpMemories();
   useAnnouncement(t('help.limit.title'));
 
   return (

@@ -1,16 +1,19 @@
-import { useCallback, useState } from 'react';
-import { readLatestHelpMemories } from '../../database/helpMemories';
+import { readHelpMemoriesBefore, readLatestHelpMemories } from '../../database/helpMemories';
 import type { HelpMemory } from '../../domain/schemas';
 import type { Database } from '../../services/Database';
-import { useQuery } from '../../store/hooks';
+import { usePagedQuery, type PagedQuery } from '../shared/usePagedQuery';
 
-const PAGE_SIZE = 30;
+function readMemoryPage(
+  database: Database,
+  maxCount: number,
+  lastMemory?: HelpMemory,
+): HelpMemory[] {
+  return lastMemory
+    ? readHelpMemoriesBefore(database, lastMemory.id, maxCount)
+    : readLatestHelpMemories(database, maxCount);
+}
 
-/** Returns the first page of memories, newest first, and a function that appends the next. */
-export function useHelpMemories(): { memories: HelpMemory[]; loadNextPage(): void } {
-  const [maxCount, setMaxCount] = useState(PAGE_SIZE);
-  const memories = useQuery(
-    useCallback((database: Database) => readLatestHelpMemories(database, maxCount), [maxCount]),
-  );
-  return { memories, loadNextPage: () => setMaxCount(memories.length + PAGE_SIZE) };
+/** Returns the memories loaded so far, newest first. */
+export function useHelpMemories(): PagedQuery<HelpMemory> {
+  return usePagedQuery(readMemoryPage);
 }

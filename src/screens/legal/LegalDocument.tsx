@@ -3,14 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { useI18n } from '../../i18n/I18nContext';
 import { Card } from '../../ui/Card';
 import { HeroCard } from '../../ui/HeroCard';
-import { IconBadge } from '../../ui/Icon';
+import { TintedBadge } from '../../ui/Icon';
 import { Heading, Text } from '../../ui/Text';
-import { spacing, useColors } from '../../ui/theme/theme';
+import { spacing } from '../../ui/theme/theme';
 import { LEGAL_DOCUMENTS } from './legalDocuments';
 
 export function LegalDocument({ page }: { page: keyof typeof LEGAL_DOCUMENTS }): ReactElement {
   const { t } = useI18n();
-  const colors = useColors();
   const { illustration, sections } = LEGAL_DOCUMENTS[page];
   return (
     <>
@@ -22,11 +21,7 @@ export function LegalDocument({ page }: { page: keyof typeof LEGAL_DOCUMENTS }):
       {sections.map(({ key, icon, tint }) => (
         <Card key={key}>
           <View style={styles.titleRow}>
-            <IconBadge
-              icon={icon}
-              color={colors[tint].accent}
-              backgroundColor={colors[tint].container}
-            />
+            <TintedBadge icon={icon} tint={tint} />
             <Heading variant="quote">{t(`legal.${key}.title`)}</Heading>
           </View>
           <Text isSecondary>{t(`legal.${key}.text`)}</Text>

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { openProSheet } from '../../../test/support/openProSheet';
-import { renderApp } from '../../../test/support/renderApp';
+import { openProSheet } from '../../../test/support/proFlows';
+import { openSettings } from '../../../test/support/settingsFlows';
 
 test.each([
   ['Terms', 'Renewing and canceling'],
@@ -14,8 +14,7 @@ test.each([
 });
 
 test('the disclaimer of the first run can be read again', async () => {
-  const app = await renderApp();
-  await app.pressButton('Settings');
+  const app = await openSettings();
 
   await app.pressButton('Disclaimer');
 

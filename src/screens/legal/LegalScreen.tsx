@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useI18n } from '../../i18n/I18nContext';
 import type { RouteProps } from '../../navigation/routes';
 import { Screen } from '../../ui/Screen';
-import { DisclaimerContent } from '../onboarding/DisclaimerContent';
+import { DisclaimerContent } from '../shared/DisclaimerContent';
 import { StackHeader } from '../shared/headers';
 import { LegalDocument } from './LegalDocument';
 

@@ -9,7 +9,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trash from 'lucide-react-native/icons/trash';
 
-/** Each section's `key` names an entry of legal.json that has a `title` and a `text`. */
+/** Each section's `key` names a translation under `legal` that has a `title` and a `text`. */
 export const LEGAL_DOCUMENTS = {
   terms: {
     illustration: 'care',

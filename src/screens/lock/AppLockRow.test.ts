@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { renderSettings } from '../../../test/support/settingsFlows';
+import { openSettings } from '../../../test/support/settingsFlows';
 
 test.each([
   { appLockOn: false, result: 'authenticated', checked: true },
@@ -10,7 +10,7 @@ test.each([
 ])(
   'toggling from $appLockOn with the result $result gives $checked',
   async ({ appLockOn, result, checked }) => {
-    const { pressRole, services } = await renderSettings({ appLockOn });
+    const { pressRole, services } = await openSettings({ appLockOn });
     services.deviceAuthentication.authenticate.mockResolvedValue(result);
 
     await pressRole('switch', 'App lock');
@@ -19,19 +19,31 @@ test.each([
   },
 );
 
-test('stays off and says why on a device without a passcode', async () => {
-  const { pressButton, pressRole, services } = await renderSettings();
-  services.deviceAuthentication.authenticate.mockResolvedValue('unavailable');
+describe('on a device without a passcode', () => {
+  async function turnOnAppLock() {
+    const app = await openSettings();
+    app.services.deviceAuthentication.authenticate.mockResolvedValue('unavailable');
+    await app.pressRole('switch', 'App lock');
+    return app;
+  }
 
-  await pressRole('switch', 'App lock');
+  test('says that a passcode is required', async () => {
+    await turnOnAppLock();
 
-  expect(screen.getByRole('heading', { name: 'Set a passcode first' })).toBeOnTheScreen();
-  await pressButton('OK');
-  expect(screen.getByRole('switch', { name: 'App lock' })).not.toBeChecked();
+    expect(screen.getByRole('heading', { name: 'Set a passcode first' })).toBeOnTheScreen();
+  });
+
+  test('stays off', async () => {
+    const { pressButton } = await turnOnAppLock();
+
+    await pressButton('OK');
+
+    expect(screen.getByRole('switch', { name: 'App lock' })).not.toBeChecked();
+  });
 });
 
 test('locks the next launch once it is on', async () => {
-  const { pressRole, relaunchApp, services } = await renderSettings();
+  const { pressRole, relaunchApp, services } = await openSettings();
   await pressRole('switch', 'App lock');
   services.deviceAuthentication.authenticate.mockResolvedValue('denied');
 

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler, Keyboard, Platform } from 'react-native';
 import { BACKUP_V1_TEXT } from '../../../test/support/backupFixture';
 import { advanceTimers, renderApp } from '../../../test/support/renderApp';
-import { exportFile, renderSettings } from '../../../test/support/settingsFlows';
+import { exportFile, openSettings } from '../../../test/support/settingsFlows';
 
 const NOTE = 'Half a thought';
 
@@ -27,11 +27,6 @@ function deferResult(service, methodName) {
     .spyOn(service, methodName)
     .mockReturnValue(new Promise((resolve) => (resolveCall = resolve)));
   return (result) => act(async () => resolveCall(result));
-}
-
-async function emitPress(source) {
-  await act(async () => source.emitPress());
-  await advanceTimers();
 }
 
 afterEach(() => {
@@ -71,7 +66,7 @@ test('keeps a half-written note', async () => {
 });
 
 test('prompts once however many routes are mounted', async () => {
-  const app = await renderSettings({ appLockOn: true });
+  const app = await openSettings({ appLockOn: true });
   await app.pressButton('Widget tips');
   const authenticate = app.services.deviceAuthentication.authenticate.mockClear();
 
@@ -82,28 +77,28 @@ test('prompts once however many routes are mounted', async () => {
 
 describe.each(['widget', 'notifications'])('a press from services.%s while locked', (source) => {
   test('does not bypass the lock', async () => {
-    const app = await renderSettings({ appLockOn: true });
+    const app = await openSettings({ appLockOn: true });
     await lockApp(app);
 
-    await emitPress(app.services[source]);
+    await app.emitPress(source);
 
     expect(screen.getByRole('heading')).toHaveTextContent('Locked');
   });
 
   test('leads to Today after unlocking', async () => {
-    const app = await renderSettings({ appLockOn: true });
+    const app = await openSettings({ appLockOn: true });
     await lockApp(app);
 
-    await emitPress(app.services[source]);
+    await app.emitPress(source);
     await app.pressButton('Unlock');
 
     expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
   });
 
   test('asks about a half-written note only after unlocking', async () => {
-    const { pressButton, services } = await renderLockedCheckIn();
+    const { emitPress, pressButton } = await renderLockedCheckIn();
 
-    await emitPress(services[source]);
+    await emitPress(source);
 
     expect(screen.getByRole('button')).toHaveAccessibleName('Unlock');
     await pressButton('Unlock');
@@ -114,7 +109,7 @@ describe.each(['widget', 'notifications'])('a press from services.%s while locke
 
 describe('a result that arrives while locked', () => {
   async function finishExportWhileLocked() {
-    const app = await renderSettings({ appLockOn: true });
+    const app = await openSettings({ appLockOn: true });
     const resolveSave = deferResult(app.services.backupFiles, 'saveFile');
     await exportFile(app);
     await lockApp(app);
@@ -123,7 +118,7 @@ describe('a result that arrives while locked', () => {
   }
 
   test('offers a picked file after unlocking', async () => {
-    const app = await renderSettings({ appLockOn: true });
+    const app = await openSettings({ appLockOn: true });
     const resolvePick = deferResult(app.services.backupFiles, 'pickFile');
     await app.pressButton('Import a backup');
     await lockApp(app);
@@ -135,7 +130,7 @@ describe('a result that arrives while locked', () => {
   });
 
   test('shows a completed purchase after unlocking', async () => {
-    const app = await renderSettings({ appLockOn: true });
+    const app = await openSettings({ appLockOn: true });
     app.services.billing.dialogDurationMs = 30_000;
     await app.pressButton('Pro, Free plan');
     await app.pressButton('Subscribe');
@@ -186,7 +181,7 @@ describe('Android’s back press while locked', () => {
   }
 
   test('keeps the covered route', async () => {
-    const app = await renderSettings({ appLockOn: true });
+    const app = await openSettings({ appLockOn: true });
 
     await pressBackWhileLocked(app);
     await app.pressButton('Unlock');
@@ -196,7 +191,7 @@ describe('Android’s back press while locked', () => {
   });
 
   test('keeps a covered dialog', async () => {
-    const app = await renderSettings({ appLockOn: true });
+    const app = await openSettings({ appLockOn: true });
     await app.pressButton(/^Export a backup/);
 
     await pressBackWhileLocked(app);

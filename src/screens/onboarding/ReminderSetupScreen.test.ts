@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { acceptDisclaimer } from '../../../test/support/flows';
+import { acceptDisclaimer } from '../../../test/support/onboardingFlows';
 import { renderApp } from '../../../test/support/renderApp';
 
 async function openReminderSetup() {

@@ -1,15 +1,14 @@
 import Bell from 'lucide-react-native/icons/bell';
 import { useState, type ReactElement } from 'react';
 import { useI18n } from '../../i18n/I18nContext';
-import { requestNotificationPermission } from '../../store/commands/notificationPermission';
-import { updateSettings } from '../../store/commands/settings';
+import { updateReminderSettings } from '../../store/commands/settings';
 import { useAppState } from '../../store/hooks';
 import { Button } from '../../ui/Button';
 import { IllustratedMessage } from '../../ui/IllustratedMessage';
 import { ListGroup } from '../../ui/ListGroup';
 import { Screen } from '../../ui/Screen';
 import { StackHeader } from '../shared/headers';
-import { TimeRow } from '../shared/TimeRow';
+import { ReminderTimeRow } from '../shared/ReminderTimeRow';
 import { useRunCommand } from '../shared/useRunCommand';
 
 export function ReminderSetupScreen(): ReactElement {
@@ -19,10 +18,9 @@ export function ReminderSetupScreen(): ReactElement {
   const [reminderTime, setReminderTime] = useState(defaultTime);
 
   function finishOnboarding({ reminderOn }: { reminderOn: boolean }): Promise<void> {
-    return runCommand(async (store) => {
-      updateSettings(store, { disclaimerAccepted: true, reminderOn, reminderTime });
-      if (reminderOn) await requestNotificationPermission(store);
-    });
+    return runCommand((store) =>
+      updateReminderSettings(store, { disclaimerAccepted: true, reminderOn, reminderTime }),
+    );
   }
 
   return (
@@ -49,7 +47,7 @@ export function ReminderSetupScreen(): ReactElement {
         message={t('onboarding.reminder.message')}
       >
         <ListGroup>
-          <TimeRow time={reminderTime} onChange={setReminderTime} />
+          <ReminderTimeRow time={reminderTime} onChange={setReminderTime} />
         </ListGroup>
       </IllustratedMessage>
     </Screen>

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
-import { openProSheet } from '../../../test/support/openProSheet';
+import { createSubscription } from '../../../test/support/factories';
+import { openProSheet } from '../../../test/support/proFlows';
 import { advanceTimers } from '../../../test/support/renderApp';
 import { readEntitlement } from '../../database/entitlement';
 
@@ -55,10 +56,18 @@ test('returns to the offer after a cancelled purchase', async () => {
   expect(screen.getByRole('button', { name: 'Subscribe' })).toBeEnabled();
 });
 
+test('says when a purchase failed', async () => {
+  const app = await openProSheet({ billingFields: { outcome: 'failed' } });
+
+  await app.pressButton('Subscribe');
+
+  expect(screen.getByText('The purchase didn’t go through')).toBeOnTheScreen();
+});
+
 test('a failed purchase can be retried', async () => {
   const app = await openProSheet({ billingFields: { outcome: 'failed' } });
   await app.pressButton('Subscribe');
-  expect(screen.getByText('The purchase didn’t go through')).toBeOnTheScreen();
+
   app.services.billing.outcome = 'success';
 
   await app.pressButton('Retry');
@@ -66,10 +75,17 @@ test('a failed purchase can be retried', async () => {
   expect(screen.getByText('Welcome to Pro')).toBeOnTheScreen();
 });
 
+test('says when a purchase is pending', async () => {
+  const app = await openProSheet({ billingFields: { outcome: 'pending' } });
+
+  await app.pressButton('Subscribe');
+
+  expect(screen.getByText('Your purchase is pending')).toBeOnTheScreen();
+});
+
 test('a pending purchase becomes Pro on approval', async () => {
   const app = await openProSheet({ billingFields: { outcome: 'pending' } });
   await app.pressButton('Subscribe');
-  expect(screen.getByText('Your purchase is pending')).toBeOnTheScreen();
 
   await act(async () => app.services.billing.completePurchase('pro_yearly'));
 
@@ -113,11 +129,7 @@ test('says when there is nothing to restore', async () => {
 
 test('restores a subscription from another device', async () => {
   const app = await openProSheet();
-  app.services.billing.subscription = {
-    productId: 'pro_monthly',
-    expiresAt: '2027-02-01T00:00:00.000Z',
-    willRenew: true,
-  };
+  app.services.billing.subscription = createSubscription();
 
   await app.pressButton('Restore');
 

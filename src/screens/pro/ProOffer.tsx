@@ -11,7 +11,7 @@ import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
 import { useIsLargeText } from '../../ui/theme/theme';
 import { BenefitList } from './BenefitList';
-import { NoticeDialog } from './NoticeDialog';
+import { BillingFailureDialog } from './BillingFailureDialog';
 import { PlanPicker, PlanPickerSkeleton } from './PlanPicker';
 import { ProLayout } from './ProLayout';
 import { PurchasePending } from './PurchasePending';
@@ -104,7 +104,7 @@ export function ProOffer({ reason }: { reason: ProReason }): ReactElement {
       {!hasFooter && purchaseControls}
       {!areTermsInFooter && terms}
       {attempt && attempt.status !== 'running' && (
-        <NoticeDialog
+        <BillingFailureDialog
           status={attempt.status}
           onRetry={() => runAction(attempt.action)}
           onDismiss={checkout.dismissAttempt}

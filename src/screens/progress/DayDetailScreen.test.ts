@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { fillCheckIn } from '../../../test/support/checkInFlows';
 import { createDoneRecord, createMission } from '../../../test/support/factories';
-import { fillCheckIn } from '../../../test/support/flows';
-import { openProgress } from '../../../test/support/progress';
+import { openProgress } from '../../../test/support/progressFlows';
 import prompts from '../../i18n/locales/en/prompts.json';
 
 const MONDAY_RECORD = createDoneRecord({ date: '2027-01-04', effort: 3, note: 'I waited.' });

@@ -8,10 +8,9 @@ import type { DayRecord } from '../../domain/history';
 import { findBestOutcomeKind, findLowestEffortKind } from '../../domain/progress/learningLines';
 import { MAX_EFFORT } from '../../domain/schemas';
 import { useI18n } from '../../i18n/I18nContext';
-import { Card } from '../../ui/Card';
-import { Icon } from '../../ui/Icon';
+import { IconCard } from '../../ui/IconCard';
 import { Text } from '../../ui/Text';
-import { spacing, useColors, useIsLargeText } from '../../ui/theme/theme';
+import { useColors } from '../../ui/theme/theme';
 
 interface LearningLineProps {
   icon: LucideIcon;
@@ -22,31 +21,27 @@ interface LearningLineProps {
 
 function LearningLine({ icon, kind, statement, evidence }: LearningLineProps): ReactElement {
   const { accent, container } = useColors()[kind];
-  const isLargeText = useIsLargeText();
   return (
-    <Card backgroundColor={container} contentStyle={!isLargeText && styles.row}>
-      <Icon icon={icon} color={accent} />
+    <IconCard icon={icon} iconColor={accent} backgroundColor={container}>
       <View accessible style={styles.texts}>
         <Text variant="quote">{statement}</Text>
         <Text variant="caption" isSecondary>
           {evidence}
         </Text>
       </View>
-    </Card>
+    </IconCard>
   );
 }
 
 function LearningHint(): ReactElement {
   const { t } = useI18n();
   const colors = useColors();
-  const isLargeText = useIsLargeText();
   return (
-    <Card backgroundColor={colors.surfaceVariant} contentStyle={!isLargeText && styles.row}>
-      <Icon icon={Lightbulb} />
+    <IconCard icon={Lightbulb} backgroundColor={colors.surfaceVariant}>
       <Text variant="label" isSecondary>
         {t('progress.learning.hint')}
       </Text>
-    </Card>
+    </IconCard>
   );
 }
 
@@ -90,6 +85,5 @@ export function EffortLine({ history }: HistoryProps): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
   texts: { flexShrink: 1, gap: 2 },
 });

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createDoneRecord } from '../../../test/support/factories';
-import { openProgress } from '../../../test/support/progress';
+import { openProgress } from '../../../test/support/progressFlows';
 import { listDates } from '../../domain/calendar';
-import { NOTES_PAGE_SIZE } from './notes/usePagedNotes';
+import { PAGE_SIZE } from '../shared/usePagedQuery';
 
 const OLD_RECORD = createDoneRecord({ date: '2020-03-02', note: 'I waited.' });
 
@@ -22,7 +22,7 @@ async function editOldNote(text) {
 }
 
 function openThreePages() {
-  const dates = listDates('2026-01-01', 3 * NOTES_PAGE_SIZE);
+  const dates = listDates('2026-01-01', 3 * PAGE_SIZE);
   return openNotes(dates.map((date) => createDoneRecord({ date, note: `Note of ${date}` })));
 }
 
@@ -72,7 +72,7 @@ test('leads from the empty state to Today', async () => {
 test('opens with one page', async () => {
   await openThreePages();
 
-  expect(screen.getByTestId('notes').props.data).toHaveLength(NOTES_PAGE_SIZE);
+  expect(screen.getByTestId('notes').props.data).toHaveLength(PAGE_SIZE);
 });
 
 test('appends a page at the end of the list', async () => {
@@ -80,5 +80,5 @@ test('appends a page at the end of the list', async () => {
 
   await fireEvent(screen.getByTestId('notes'), 'endReached');
 
-  expect(screen.getByTestId('notes').props.data).toHaveLength(2 * NOTES_PAGE_SIZE);
+  expect(screen.getByTestId('notes').props.data).toHaveLength(2 * PAGE_SIZE);
 });

@@ -1,22 +1,27 @@
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
-import type { Note } from '../../database/notes';
+import { readNotes, type Note } from '../../database/notes';
 import { getMonthStart } from '../../domain/calendar';
 import { useI18n } from '../../i18n/I18nContext';
+import type { Database } from '../../services/Database';
 import { IllustratedMessage } from '../../ui/IllustratedMessage';
 import { Screen, screenStyles } from '../../ui/Screen';
 import { SectionHeader } from '../../ui/Section';
 import { spacing } from '../../ui/theme/theme';
 import { StackHeader } from '../shared/headers';
-import { NoteCard } from './notes/NoteCard';
-import { usePagedNotes } from './notes/usePagedNotes';
+import { usePagedQuery } from '../shared/usePagedQuery';
+import { NoteCard } from './NoteCard';
 import { OpenTodayButton } from './OpenTodayButton';
 
 const INITIAL_ROW_COUNT = 7;
 
+function readNotePage(database: Database, maxCount: number, lastNote?: Note): Note[] {
+  return readNotes(database, maxCount, lastNote?.date);
+}
+
 export function NotesScreen(): ReactElement {
   const { t, formatDate } = useI18n();
-  const { notes, loadNextPage } = usePagedNotes();
+  const { rows: notes, loadNextPage } = usePagedQuery(readNotePage);
   const header = <StackHeader title={t('progress.notes.title')} />;
 
   if (notes.length === 0) {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { completeMission } from '../../../test/support/checkInFlows';
 import { createDoneRecord, splitRecords } from '../../../test/support/factories';
-import { completeMission } from '../../../test/support/flows';
 import { renderApp } from '../../../test/support/renderApp';
 
 test('shows the week so far once today is done', async () => {

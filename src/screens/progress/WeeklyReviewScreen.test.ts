@@ -5,7 +5,7 @@ import {
   createEntitlement,
   splitRecords,
 } from '../../../test/support/factories';
-import { endSubscription, openProgress } from '../../../test/support/progress';
+import { endSubscription, openProgress } from '../../../test/support/progressFlows';
 import { renderApp } from '../../../test/support/renderApp';
 import { PROMPTS } from '../../catalog/prompts';
 import { TOPICS } from '../../domain/enums';

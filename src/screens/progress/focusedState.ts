@@ -1,8 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { Database } from '../../services/Database';
 import type { AppState } from '../../store/AppState';
-import { useStore } from '../../store/hooks';
+import { useQueryAtRevision, useStore } from '../../store/hooks';
 
 /** Returns the app state. While the screen is hidden, commits do not render it. */
 export function useFocusedState(): AppState {
@@ -19,7 +19,5 @@ export function useFocusedState(): AppState {
 
 /** Like `useQuery`, but commits made while the screen is hidden rerun `query` once, on focus. */
 export function useFocusedQuery<Result>(query: (database: Database) => Result): Result {
-  const { database } = useStore();
-  const { revision } = useFocusedState();
-  return useMemo(() => ({ revision, result: query(database) }), [database, query, revision]).result;
+  return useQueryAtRevision(query, useFocusedState().revision);
 }

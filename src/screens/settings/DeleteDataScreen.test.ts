@@ -2,12 +2,12 @@ import { screen } from '@testing-library/react-native';
 import { V1_USER_DATA } from '../../../test/support/backupFixture';
 import {
   confirmDeleteAllData,
-  renderSettings,
+  openSettings,
   typeDeleteConfirmation,
 } from '../../../test/support/settingsFlows';
 
 test.each(['', 'DELET', 'do not delete'])('disables deletion for the text “%s”', async (text) => {
-  await typeDeleteConfirmation(await renderSettings(), text);
+  await typeDeleteConfirmation(await openSettings(), text);
 
   expect(screen.getByRole('button', { name: 'Delete all data' })).toBeDisabled();
 });
@@ -15,14 +15,14 @@ test.each(['', 'DELET', 'do not delete'])('disables deletion for the text “%s�
 test.each(['delete', 'Delete ', 'ＤＥＬＥＴＥ'])(
   'enables deletion for the text “%s”',
   async (text) => {
-    await typeDeleteConfirmation(await renderSettings(), text);
+    await typeDeleteConfirmation(await openSettings(), text);
 
     expect(screen.getByRole('button', { name: 'Delete all data' })).toBeEnabled();
   },
 );
 
 test('says that a subscription is not cancelled', async () => {
-  const { pressButton } = await renderSettings();
+  const { pressButton } = await openSettings();
 
   await pressButton('Delete all data');
 
@@ -30,13 +30,13 @@ test('says that a subscription is not cancelled', async () => {
 });
 
 test('returns to the first run', async () => {
-  await confirmDeleteAllData(await renderSettings(V1_USER_DATA));
+  await confirmDeleteAllData(await openSettings(V1_USER_DATA));
 
   expect(screen.getByText('One small act of care, every day')).toBeOnTheScreen();
 });
 
 test('clears the widget', async () => {
-  const app = await renderSettings(V1_USER_DATA);
+  const app = await openSettings(V1_USER_DATA);
   expect(app.services.widget.snapshot).not.toBeNull();
 
   await confirmDeleteAllData(app);
@@ -45,7 +45,7 @@ test('clears the widget', async () => {
 });
 
 test('cancels the notifications', async () => {
-  const app = await renderSettings(V1_USER_DATA);
+  const app = await openSettings(V1_USER_DATA);
   expect(app.services.notifications.schedule).not.toEqual([]);
 
   await confirmDeleteAllData(app);
@@ -54,7 +54,7 @@ test('cancels the notifications', async () => {
 });
 
 test('shows an error when the write fails', async () => {
-  const app = await renderSettings(V1_USER_DATA);
+  const app = await openSettings(V1_USER_DATA);
   app.services.database.failWrites();
 
   await confirmDeleteAllData(app);

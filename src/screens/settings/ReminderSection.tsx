@@ -2,14 +2,13 @@ import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
 import type { TimeOfDay } from '../../domain/calendar';
 import { useI18n } from '../../i18n/I18nContext';
-import { requestNotificationPermission } from '../../store/commands/notificationPermission';
-import { updateSettings } from '../../store/commands/settings';
+import { updateReminderSettings, updateSettings } from '../../store/commands/settings';
 import { useAppState } from '../../store/hooks';
 import { ListGroup } from '../../ui/ListGroup';
 import { SwitchRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
 import { PermissionBanner } from '../shared/PermissionBanner';
-import { TimeRow } from '../shared/TimeRow';
+import { ReminderTimeRow } from '../shared/ReminderTimeRow';
 import { useRunCommand } from '../shared/useRunCommand';
 
 export function ReminderSection(): ReactElement {
@@ -18,10 +17,7 @@ export function ReminderSection(): ReactElement {
   const settings = useAppState((state) => state.settings);
 
   function setReminderOn(reminderOn: boolean): Promise<void> {
-    return runCommand(async (store) => {
-      updateSettings(store, { reminderOn });
-      if (reminderOn) await requestNotificationPermission(store);
-    });
+    return runCommand((store) => updateReminderSettings(store, { reminderOn }));
   }
 
   function setReminderTime(reminderTime: TimeOfDay): Promise<void> {
@@ -38,7 +34,9 @@ export function ReminderSection(): ReactElement {
           isOn={settings.reminderOn}
           onChange={setReminderOn}
         />
-        {settings.reminderOn && <TimeRow time={settings.reminderTime} onChange={setReminderTime} />}
+        {settings.reminderOn && (
+          <ReminderTimeRow time={settings.reminderTime} onChange={setReminderTime} />
+        )}
       </ListGroup>
       <PermissionBanner />
     </Section>

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { version as packageVersion } from '../../../package.json';
-import { createEntitlement } from '../../../test/support/factories';
+import { createSubscription } from '../../../test/support/factories';
 import { advanceTimers } from '../../../test/support/renderApp';
-import { renderSettings } from '../../../test/support/settingsFlows';
+import { openSettings } from '../../../test/support/settingsFlows';
 
 afterEach(() => {
   jest.restoreAllMocks();
@@ -11,7 +11,7 @@ afterEach(() => {
 
 describe('reminder', () => {
   test('requests permission when it is turned on', async () => {
-    const { pressRole, services } = await renderSettings();
+    const { pressRole, services } = await openSettings();
 
     await pressRole('switch', 'Daily reminder');
 
@@ -19,7 +19,7 @@ describe('reminder', () => {
   });
 
   test('is scheduled at the picked time', async () => {
-    const { pressButton, services } = await renderSettings({ settings: { reminderOn: true } });
+    const { pressButton, services } = await openSettings({ settings: { reminderOn: true } });
 
     await pressButton(/^Time/);
     await fireEvent.changeText(screen.getByLabelText('time picker'), '20:30');
@@ -29,7 +29,7 @@ describe('reminder', () => {
   });
 
   test('is cancelled when it is turned off', async () => {
-    const { pressRole, services } = await renderSettings({ settings: { reminderOn: true } });
+    const { pressRole, services } = await openSettings({ settings: { reminderOn: true } });
 
     await pressRole('switch', 'Daily reminder');
 
@@ -37,7 +37,7 @@ describe('reminder', () => {
   });
 
   test('links to the system settings when permission is denied', async () => {
-    const { pressButton, pressRole, services } = await renderSettings();
+    const { pressButton, pressRole, services } = await openSettings();
     services.notifications.isPermitted = false;
     await pressRole('switch', 'Daily reminder');
 
@@ -49,7 +49,7 @@ describe('reminder', () => {
 
 describe('Pro', () => {
   test('opens the Pro sheet from the free status', async () => {
-    const { pressButton } = await renderSettings();
+    const { pressButton } = await openSettings();
 
     await pressButton('Pro, Free plan');
 
@@ -57,9 +57,8 @@ describe('Pro', () => {
   });
 
   test('becomes active when Restore finds a subscription', async () => {
-    const { pressButton, services } = await renderSettings();
-    const { productId, expiresAt, willRenew } = createEntitlement();
-    services.billing.subscription = { productId, expiresAt, willRenew };
+    const { pressButton, services } = await openSettings();
+    services.billing.subscription = createSubscription();
 
     await pressButton('Restore purchase');
 
@@ -70,7 +69,7 @@ describe('Pro', () => {
     ['success', 'Nothing to restore'],
     ['unreachable', 'Store unavailable'],
   ])('explains an unsuccessful Restore with the store outcome %s', async (outcome, title) => {
-    const { pressButton, services } = await renderSettings();
+    const { pressButton, services } = await openSettings();
     services.billing.outcome = outcome;
 
     await pressButton('Restore purchase');
@@ -80,7 +79,7 @@ describe('Pro', () => {
 });
 
 test('stores “We’re apart”', async () => {
-  const { pressRole, readData } = await renderSettings();
+  const { pressRole, readData } = await openSettings();
 
   await pressRole('switch', 'We’re apart');
 
@@ -88,7 +87,7 @@ test('stores “We’re apart”', async () => {
 });
 
 test('leaves a switch off and shows an error when the write fails', async () => {
-  const { pressRole, services } = await renderSettings();
+  const { pressRole, services } = await openSettings();
   services.database.failWrites();
 
   await pressRole('switch', 'We’re apart');
@@ -98,7 +97,7 @@ test('leaves a switch off and shows an error when the write fails', async () => 
 });
 
 test('opens the system’s language settings', async () => {
-  const { pressButton, services } = await renderSettings();
+  const { pressButton, services } = await openSettings();
 
   await pressButton('Language, English');
 
@@ -106,7 +105,7 @@ test('opens the system’s language settings', async () => {
 });
 
 test.each(['Topics to avoid', 'Disclaimer', 'Privacy', 'Terms'])('opens %s', async (name) => {
-  const { pressButton } = await renderSettings();
+  const { pressButton } = await openSettings();
 
   await pressButton(name);
 
@@ -117,7 +116,7 @@ test.each([
   ['ios', /Tap Edit, then Add Widget/],
   ['android', /Tap Widgets and find/],
 ])('shows the widget steps for %s', async (platform, stepText) => {
-  const { pressButton } = await renderSettings();
+  const { pressButton } = await openSettings();
   jest.replaceProperty(Platform, 'OS', platform);
 
   await pressButton('Widget tips');
@@ -126,7 +125,7 @@ test.each([
 });
 
 test('shows app.json’s version, which equals package.json’s', async () => {
-  await renderSettings();
+  await openSettings();
 
   expect(screen.getByText(`Version ${packageVersion}`)).toBeOnTheScreen();
 });

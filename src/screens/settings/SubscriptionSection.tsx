@@ -6,7 +6,7 @@ import { useAppState } from '../../store/hooks';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
-import { RestoreRow } from './RestoreRow';
+import { RestoreRow } from '../pro/RestoreRow';
 
 export function SubscriptionSection(): ReactElement {
   const { t } = useI18n();

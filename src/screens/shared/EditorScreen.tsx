@@ -11,7 +11,7 @@ import { StackHeader } from './headers';
 interface EditorScreenProps {
   title: string;
   /** Disables Save and says why. */
-  problemMessage?: string;
+  errorMessage?: string;
   onSave(): void;
   /** For a saved record. Renders the confirm step, which performs the deletion. */
   renderDeleteDialog?(onCancel: () => void): ReactNode;
@@ -21,14 +21,14 @@ interface EditorScreenProps {
 /** The frame of a modal form that adds or edits one record. */
 export function EditorScreen({
   title,
-  problemMessage,
+  errorMessage,
   onSave,
   renderDeleteDialog,
   children,
 }: EditorScreenProps): ReactElement {
   const { t } = useI18n();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const hasProblem = problemMessage !== undefined;
+  const hasError = errorMessage !== undefined;
   const deleteButton = renderDeleteDialog && (
     <IconButton icon={Trash} label={t('common.delete')} onPress={() => setIsDialogOpen(true)} />
   );
@@ -38,17 +38,17 @@ export function EditorScreen({
       header={<StackHeader title={title} exitButton="close" action={deleteButton} />}
       footer={
         <>
-          {hasProblem && (
+          {hasError && (
             <Text
               variant="caption"
               align="center"
               isSecondary
               maxFontSizeMultiplier={MAX_FONT_SCALE.heading}
             >
-              {problemMessage}
+              {errorMessage}
             </Text>
           )}
-          <Button label={t('common.save')} isDisabled={hasProblem} onPress={onSave} />
+          <Button label={t('common.save')} isDisabled={hasError} onPress={onSave} />
         </>
       }
     >

@@ -3,12 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/vanilla/shallow';
 import { DAY_WINDOWS } from '../../domain/enums';
-import {
-  getDateInMonth,
-  MONTH_NUMBERS,
-  validateSpecialDayDraft,
-  type SpecialDayDraft,
-} from '../../domain/specialDays';
+import { validateSpecialDayDraft, type SpecialDayDraft } from '../../domain/specialDayDraft';
+import { getDateInMonth, MONTH_NUMBERS } from '../../domain/specialDays';
 import { MAX_SPECIAL_DAY_LABEL_LENGTH } from '../../domain/textLength';
 import { useI18n } from '../../i18n/I18nContext';
 import type { RouteProps } from '../../navigation/routes';
@@ -41,7 +37,7 @@ export function SpecialDayFormScreen({ route }: RouteProps<'SpecialDayForm'>): R
   const initialDraft = savedDay ?? EMPTY_DRAFT;
   const [draft, setDraft] = useState(initialDraft);
   const { discardDialog, submitForm, closeForm } = useDiscardGuard(!shallow(draft, initialDraft));
-  const { input, problem } = validateSpecialDayDraft(draft);
+  const { input, errorCode } = validateSpecialDayDraft(draft);
 
   function updateDraft(changes: Partial<SpecialDayDraft>): void {
     setDraft((current) => ({ ...current, ...changes }));
@@ -56,7 +52,7 @@ export function SpecialDayFormScreen({ route }: RouteProps<'SpecialDayForm'>): R
   return (
     <EditorScreen
       title={t('specialDays.form.title')}
-      problemMessage={problem && t(`specialDays.form.problems.${problem}`)}
+      errorMessage={errorCode && t(`specialDays.form.problems.${errorCode}`)}
       onSave={() => runCommand(submitSpecialDay)}
       renderDeleteDialog={
         savedDay &&

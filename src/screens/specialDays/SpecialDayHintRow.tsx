@@ -5,7 +5,7 @@ import { useRootNavigation } from '../../navigation/routes';
 import { ListRow } from '../../ui/ListRow';
 import { useSpecialDayHint } from './useSpecialDayHint';
 
-/** Today's discreet line, shown only while a special day is near. */
+/** A row on Today, shown only while a special day is near. It omits the day's label. */
 export function SpecialDayHintRow(): ReactElement | null {
   const { t } = useI18n();
   const navigation = useRootNavigation();

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { completeMission, fillCheckIn } from '../../../test/support/checkInFlows';
 import { createDoneRecord, createMission, splitRecords } from '../../../test/support/factories';
-import { completeMission, fillCheckIn } from '../../../test/support/flows';
 import { renderApp } from '../../../test/support/renderApp';
 
 async function openFilledCheckIn(note) {

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { MAX_EFFORT } from '../../domain/schemas';
 import { useI18n } from '../../i18n/I18nContext';
 import { RadioTiles } from '../../ui/RadioTiles';
 import { Heading, Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme/theme';
 
-const EFFORTS = [1, 2, 3, 4, 5];
+const EFFORTS = Array.from({ length: MAX_EFFORT }, (_, index) => index + 1);
 
 interface EffortScaleProps {
   value: number | null;
@@ -17,7 +18,7 @@ export function EffortScale({ value, onChange }: EffortScaleProps): ReactElement
   const options = EFFORTS.map((effort) => ({
     value: effort,
     label: formatNumber(effort),
-    accessibilityLabel: t('today.checkIn.effortValue', { effort, maxEffort: EFFORTS.length }),
+    accessibilityLabel: t('today.checkIn.effortValue', { effort, maxEffort: MAX_EFFORT }),
   }));
   return (
     <View style={styles.scale}>

@@ -41,7 +41,7 @@ function AddCareItemRow(): ReactElement {
   );
 }
 
-/** The quiet offers below today's card. Each row renders only while it applies. */
+/** The optional actions below today's card. Each row renders only while it applies. */
 export function FollowUpRows({ status }: { status: MissionStatus }): ReactElement {
   return (
     <ListGroup>

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { completeMission } from '../../../test/support/checkInFlows';
 import { createTestServices } from '../../../test/support/createTestServices';
 import { createMission } from '../../../test/support/factories';
-import { completeMission } from '../../../test/support/flows';
 import { launchApp, renderApp } from '../../../test/support/renderApp';
 import { getPrompt, PROMPTS } from '../../catalog/prompts';
 import prompts from '../../i18n/locales/en/prompts.json';

@@ -1,18 +1,13 @@
 import { createTestStore } from '../../../test/support/createTestStore';
+import { createSubscription } from '../../../test/support/factories';
 import { purchasePro, restorePro } from './billing';
 
-const SUBSCRIPTION = {
-  productId: 'pro_monthly',
-  expiresAt: '2027-02-01T00:00:00.000Z',
-  willRenew: true,
-};
+const SUBSCRIPTION = createSubscription();
 
 beforeEach(() => jest.useFakeTimers());
 
-async function createStoreWithBilling(billingFields) {
-  const store = await createTestStore();
-  Object.assign(store.services.billing, billingFields);
-  return store;
+function createStoreWithBilling(billingFields) {
+  return createTestStore({ billingFields });
 }
 
 async function runToCompletion(request) {

@@ -1,6 +1,7 @@
 import type { ProductId } from '../../domain/enums';
 import type { Product } from '../../domain/subscription';
 import type { Store } from '../createStore';
+import { selectHasHeadsUp } from '../selectors';
 import { catchUnavailable, grantProIfActive, refreshEntitlement } from './entitlement';
 import { requestNotificationPermission } from './notificationPermission';
 
@@ -61,7 +62,5 @@ export async function manageSubscription(store: Store, productId: ProductId): Pr
 
 /** Call it after an upgrade, when the heads-ups that are already on begin to notify. */
 export async function requestHeadsUpPermission(store: Store): Promise<void> {
-  if (store.getState().specialDays.some(({ headsUp }) => headsUp)) {
-    await requestNotificationPermission(store);
-  }
+  if (selectHasHeadsUp(store.getState())) await requestNotificationPermission(store);
 }

@@ -3,6 +3,7 @@ import { settingsTable } from '../../database/settings';
 import { SettingsSchema, type Settings } from '../../domain/schemas';
 import { commitChanges } from '../commitChanges';
 import type { Store } from '../createStore';
+import { requestNotificationPermission } from './notificationPermission';
 
 export function updateSettings(store: Store, changes: Partial<Settings>): void {
   commitChanges(store, (state) => {
@@ -10,4 +11,13 @@ export function updateSettings(store: Store, changes: Partial<Settings>): void {
     settingsTable.upsertRow(store.database, settings);
     return { settings };
   });
+}
+
+/** Like `updateSettings`, then requests notification permission if `changes.reminderOn` is true. */
+export async function updateReminderSettings(
+  store: Store,
+  changes: Partial<Settings>,
+): Promise<void> {
+  updateSettings(store, changes);
+  if (changes.reminderOn) await requestNotificationPermission(store);
 }

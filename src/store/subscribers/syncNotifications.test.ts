@@ -1,6 +1,9 @@
 import fc from 'fast-check';
-import { PRIVATE_TEXT_MARKER, storedDataArbitrary } from '../../../test/support/arbitraries';
 import { createTestStore } from '../../../test/support/createTestStore';
+import {
+  PRIVATE_TEXT_MARKER,
+  storedDataArbitrary,
+} from '../../../test/support/storedDataArbitrary';
 import { listNotifications } from './syncNotifications';
 
 test('no notification contains text that the user entered', async () => {

@@ -1,6 +1,9 @@
 import fc from 'fast-check';
-import { PRIVATE_TEXT_MARKER, storedDataArbitrary } from '../../../test/support/arbitraries';
 import { createTestStore } from '../../../test/support/createTestStore';
+import {
+  PRIVATE_TEXT_MARKER,
+  storedDataArbitrary,
+} from '../../../test/support/storedDataArbitrary';
 import prompts from '../../i18n/locales/en/prompts.json';
 import { refreshToday, skipMission } from '../commands/missions';
 import { selectTodayRecord } from '../selectors';

@@ -1,21 +1,17 @@
 import { createTestStore } from '../../../test/support/createTestStore';
-import { createEntitlement, NOW } from '../../../test/support/factories';
+import { createEntitlement, createSubscription, NOW } from '../../../test/support/factories';
 import { readEntitlement } from '../../database/entitlement';
 import { watchEntitlement } from './watchEntitlement';
 
-const ACTIVE_SUBSCRIPTION = {
-  productId: 'pro_monthly',
-  expiresAt: '2027-02-01T00:00:00.000Z',
-  willRenew: true,
-};
-const EXPIRED_SUBSCRIPTION = { ...ACTIVE_SUBSCRIPTION, expiresAt: '2027-01-08T00:00:00.000Z' };
+const ACTIVE_SUBSCRIPTION = createSubscription();
+const EXPIRED_SUBSCRIPTION = createSubscription({ expiresAt: '2027-01-08T00:00:00.000Z' });
 
 beforeEach(() => jest.useFakeTimers());
 
 /** `billingFields` configure the fake store before launch. */
 async function startWatching({ entitlement, ...billingFields } = {}) {
-  const store = await createTestStore({ entitlement });
-  const billing = Object.assign(store.services.billing, billingFields);
+  const store = await createTestStore({ entitlement, billingFields });
+  const { billing } = store.services;
   const initialState = store.getState();
   const stopWatching = watchEntitlement(store);
   await jest.advanceTimersByTimeAsync(0);

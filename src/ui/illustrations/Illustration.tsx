@@ -18,7 +18,7 @@ export const SCENE_BY_KIND: Record<Kind, (props: SceneProps) => ReactElement> = 
   repair: RepairScene,
 };
 
-/** Returns the opacity that keeps the light artwork from glaring in the dark theme. */
+/** Returns the opacity that dims the light artwork in the dark theme. */
 export function useSceneOpacity(): number {
   return useIsDark() ? 0.8 : 1;
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { DayRecord } from '../../../domain/history';
 import { useI18n } from '../../../i18n/I18nContext';
 import { Section } from '../../../ui/Section';
-import { NoteCard } from '../notes/NoteCard';
+import { NoteCard } from '../NoteCard';
 
 export function NotesSection({ records }: { records: readonly DayRecord[] }): ReactElement | null {
   const { t } = useI18n();

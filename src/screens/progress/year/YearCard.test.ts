@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createDoneRecord, createEntitlement } from '../../../../test/support/factories';
-import { endSubscription, openProgress } from '../../../../test/support/progress';
+import { endSubscription, openProgress } from '../../../../test/support/progressFlows';
 
 const RECORDS = [
   createDoneRecord({ date: '2026-06-09', kind: 'repair' }),

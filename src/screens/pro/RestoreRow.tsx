@@ -8,8 +8,8 @@ import {
 } from '../../store/commands/billing';
 import { ListRow } from '../../ui/ListRow';
 import { useShowToast } from '../../ui/Toast';
-import { NoticeDialog } from '../pro/NoticeDialog';
 import { useBusyCommand } from '../shared/useBusyCommand';
+import { BillingFailureDialog } from './BillingFailureDialog';
 
 type RestoreFailure = Exclude<RestoreStatus, 'granted' | 'cancelled'>;
 
@@ -42,7 +42,11 @@ export function RestoreRow(): ReactElement {
         onPress={startRestore}
       />
       {failure && (
-        <NoticeDialog status={failure} onRetry={startRestore} onDismiss={() => setFailure(null)} />
+        <BillingFailureDialog
+          status={failure}
+          onRetry={startRestore}
+          onDismiss={() => setFailure(null)}
+        />
       )}
     </>
   );

@@ -5,13 +5,13 @@ import { useI18n } from '../../i18n/I18nContext';
 import { useServices } from '../../store/hooks';
 import { ListRow } from '../../ui/ListRow';
 
-interface TimeRowProps {
+interface ReminderTimeRowProps {
   time: TimeOfDay;
   onChange(time: TimeOfDay): void;
 }
 
 /** Shows the reminder time and opens the system's picker. */
-export function TimeRow({ time, onChange }: TimeRowProps): ReactElement {
+export function ReminderTimeRow({ time, onChange }: ReminderTimeRowProps): ReactElement {
   const { t, formatTime } = useI18n();
   const { DateTimePicker } = useServices();
   const [isPickerOpen, setIsPickerOpen] = useState(false);

@@ -3,14 +3,18 @@ import { useI18n } from '../../i18n/I18nContext';
 import type { PurchaseStatus, RestoreStatus } from '../../store/commands/billing';
 import { Dialog } from '../../ui/Dialog';
 
-interface NoticeDialogProps {
+interface BillingFailureDialogProps {
   status: Exclude<PurchaseStatus | RestoreStatus, 'granted' | 'cancelled' | 'pending'>;
   onRetry(): void;
   onDismiss(): void;
 }
 
 /** Explains why a purchase or a restore did not grant Pro. */
-export function NoticeDialog({ status, onRetry, onDismiss }: NoticeDialogProps): ReactElement {
+export function BillingFailureDialog({
+  status,
+  onRetry,
+  onDismiss,
+}: BillingFailureDialogProps): ReactElement {
   const { t } = useI18n();
   const texts = {
     title: t(`pro.notices.${status}.title`),

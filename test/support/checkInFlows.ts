@@ -1,9 +1,3 @@
-export async function acceptDisclaimer({ pressButton }) {
-  for (const label of ['Continue', 'Continue', 'Continue', 'I understand']) {
-    await pressButton(label);
-  }
-}
-
 export async function fillCheckIn({ pressRole }, { outcome = 'Went well', effort = 4 } = {}) {
   await pressRole('radio', outcome);
   await pressRole('radio', `Effort ${effort} of 5`);
