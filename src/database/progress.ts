@@ -9,10 +9,11 @@ export function hasAnyCheckIn(database: Database): boolean {
 
 /** Returns the kinds of the completed acts from `startDate` on. */
 export function readKindByDate(database: Database, startDate: CalendarDate): KindByDate {
-  const rows = database.execute(
-    `SELECT date, kind FROM missions JOIN checkIns ON missionId = missions.id
-     WHERE date >= ? AND outcome <> 'not_done' ORDER BY date`,
+  const [row] = database.execute(
+    `SELECT json_group_object(date, kind) AS json
+     FROM missions JOIN checkIns ON missionId = missions.id
+     WHERE date >= ? AND outcome <> 'not_done'`,
     [startDate],
   );
-  return new Map(rows.map(({ date, kind }) => [date as CalendarDate, kind as Kind]));
+  return new Map(Object.entries<Kind>(JSON.parse(String(row?.json))));
 }

@@ -1,4 +1,4 @@
-import type { Database, SqlRow, SqlValue } from '../services/Database';
+import type { Database, SqlValue } from '../services/Database';
 
 /** Compiling a statement costs more than running it. SQLite accepts 32,766 parameters in one. */
 const INSERT_BATCH_SIZE = 200;
@@ -36,16 +36,29 @@ export function defineTable<Entity>({
 }: TableDefinition<Entity>): Table<Entity> {
   const keyColumn = primaryKey ?? 'id';
   const columns = Object.keys(schema.entries) as Column<Entity>[];
-  const joinColumns = (formatColumn: (column: string) => string): string =>
+  const joinColumns = (formatColumn: (column: Column<Entity>) => string): string =>
     columns.map(formatColumn).join(', ');
 
-  const selectSql = `SELECT ${joinColumns((column) => `${name}."${column}"`)} FROM ${name}`;
+  function toJsonExpression(column: Column<Entity>): string {
+    const value = `${name}."${column}"`;
+    if (jsonColumns.includes(column)) return `json(${value})`;
+    if (booleanColumns.includes(column)) return `json(iif(${value}, 'true', 'false'))`;
+    return value;
+  }
+
+  // A row crosses from native code as one JSON value instead of one value for each column.
+  const jsonFields = joinColumns((column) => `'${column}', ${toJsonExpression(column)}`);
+  const selectSql = `SELECT json_object(${jsonFields}) AS json FROM ${name}`;
   const insertSql = `INSERT INTO ${name} (${joinColumns((column) => `"${column}"`)}) VALUES`;
   const rowPlaceholder = `(${joinColumns(() => '?')})`;
+  // Assigning the key would make SQLite check every foreign key that references it.
+  const assignments = columns
+    .filter((column) => column !== keyColumn)
+    .map((column) => `"${column}" = excluded."${column}"`);
   const upsertSql = `
     ${insertSql} ${rowPlaceholder}
     ON CONFLICT (${keyColumn})
-    DO UPDATE SET ${joinColumns((column) => `"${column}" = excluded."${column}"`)}`;
+    DO UPDATE SET ${assignments.join(', ')}`;
 
   function encodeColumn(entity: Entity, column: Column<Entity>): SqlValue {
     if (jsonColumns.includes(column)) return JSON.stringify(entity[column]);
@@ -57,16 +70,10 @@ export function defineTable<Entity>({
     return columns.map((column) => encodeColumn(entity, column));
   }
 
-  function decodeRow(row: SqlRow): Entity {
-    const entity: Record<string, unknown> = { ...row };
-    for (const column of jsonColumns) entity[column] = JSON.parse(String(row[column]));
-    for (const column of booleanColumns) entity[column] = row[column] === 1;
-    return entity as Entity;
-  }
-
   return {
     selectRows(database, clause = 'ORDER BY rowid', parameters = []) {
-      return database.execute(`${selectSql} ${clause}`, parameters).map(decodeRow);
+      const rows = database.execute(`${selectSql} ${clause}`, parameters);
+      return rows.map(({ json }) => JSON.parse(String(json)) as Entity);
     },
     insertRows(database, entities) {
       for (let offset = 0; offset < entities.length; offset += INSERT_BATCH_SIZE) {

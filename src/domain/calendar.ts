@@ -2,7 +2,6 @@ import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
-import { parseISO } from 'date-fns/parseISO';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfWeek } from 'date-fns/startOfWeek';
 
@@ -17,16 +16,21 @@ export type Weekday = 0 | 1 | 2 | 3 | 4 | 5 | 6;
 
 export const DAYS_PER_WEEK = 7;
 
+/** date-fns computes in the engine's zone. No clock change moves noon to another date. */
+function toLocalNoon(date: CalendarDate): Date {
+  return new Date(`${date}T12:00:00`);
+}
+
 function toCalendarDate(date: Date): CalendarDate {
   return formatISO(date, { representation: 'date' });
 }
 
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
-  return toCalendarDate(addDays(parseISO(date), dayCount));
+  return toCalendarDate(addDays(toLocalNoon(date), dayCount));
 }
 
 export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
-  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
+  return differenceInCalendarDays(toLocalNoon(endDate), toLocalNoon(startDate));
 }
 
 /** Returns `dayCount` consecutive dates, beginning with `startDate`. */
@@ -34,12 +38,20 @@ export function listDates(startDate: CalendarDate, dayCount: number): CalendarDa
   return Array.from({ length: dayCount }, (_, index) => addCalendarDays(startDate, index));
 }
 
+/** Each widget update needs the weekday of every record in the history, once for each coming date. */
+const weekdayCache = new Map<CalendarDate, Weekday>();
+
 export function getWeekday(date: CalendarDate): Weekday {
-  return new Date(date).getUTCDay() as Weekday;
+  let weekday = weekdayCache.get(date);
+  if (weekday === undefined) {
+    weekday = new Date(date).getUTCDay() as Weekday;
+    weekdayCache.set(date, weekday);
+  }
+  return weekday;
 }
 
 export function getWeekStart(date: CalendarDate, weekStartsOn: Weekday): CalendarDate {
-  return toCalendarDate(startOfWeek(parseISO(date), { weekStartsOn }));
+  return toCalendarDate(startOfWeek(toLocalNoon(date), { weekStartsOn }));
 }
 
 /** Returns 1 for January. */
@@ -49,5 +61,5 @@ export function getMonthNumber(date: CalendarDate): number {
 
 /** Returns the 1st of the month that is `monthOffset` months after that of `date`. */
 export function getMonthStart(date: CalendarDate, monthOffset: number): CalendarDate {
-  return toCalendarDate(addMonths(startOfMonth(parseISO(date)), monthOffset));
+  return toCalendarDate(addMonths(startOfMonth(toLocalNoon(date)), monthOffset));
 }

@@ -4,9 +4,14 @@ import { mersenne } from 'pure-rand/generator/mersenne';
 /** Returns the next number of a sequence that is uniform in [0, 1). */
 export type RandomSource = () => number;
 
-/** Returns a deterministic source. `seeds` that differ in any integer give unrelated sequences. */
+/** A large prime, so that neighboring dates and alternate indexes never share a combined seed. */
+const SEED_MULTIPLIER = 1_000_003;
+
+/** Returns a deterministic source for the integers `seeds`. */
 export function createRandomSource(...seeds: number[]): RandomSource {
-  const generator = mersenne(seeds.reduce((hash, seed) => mersenne(hash ^ seed).next(), 0));
+  const generator = mersenne(
+    seeds.reduce((hash, seed) => (Math.imul(hash, SEED_MULTIPLIER) + seed) | 0, 0),
+  );
   return () => uniformFloat64(generator);
 }
 

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Kind } from '../domain/enums';
 import { useI18n } from '../i18n/I18nContext';
@@ -14,7 +14,12 @@ interface IconProps {
 }
 
 /** Decorative: the control around it carries the accessibility label. */
-export function Icon({ icon: Glyph, size = 22, color, isDirectional }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  size = 22,
+  color,
+  isDirectional,
+}: IconProps): ReactElement {
   const colors = useColors();
   const { direction } = useI18n();
   return (
@@ -22,7 +27,7 @@ export function Icon({ icon: Glyph, size = 22, color, isDirectional }: IconProps
       <Glyph size={size} color={color ?? colors.textSecondary} strokeWidth={1.8} />
     </View>
   );
-}
+});
 
 interface IconBadgeProps extends IconProps {
   backgroundColor?: string;

@@ -36,8 +36,9 @@ const PREFERRED_TOPIC_FACTOR = 2.5;
 const RECENT_CHECK_IN_COUNT = 4;
 const MIN_RECENT_WELL_COUNT = 3;
 
-function getKindWeight(kind: Kind, { weightByKind, factors }: SelectionContext): number {
-  return weightByKind[kind] * factors.getKindFactor(kind);
+function applyKindFactors(weightByKind: WeightByKind, factors: LearningFactors): WeightByKind {
+  const entries = KINDS.map((kind) => [kind, weightByKind[kind] * factors.getKindFactor(kind)]);
+  return Object.fromEntries(entries);
 }
 
 function getTopicFactor({ topics }: Prompt, constraints: Constraints): number {
@@ -55,7 +56,7 @@ function listCandidates({ prompts, constraints, history, date }: SelectionContex
 
 function pickKind(candidates: readonly Prompt[], context: SelectionContext): Kind {
   const kinds = KINDS.filter((kind) => candidates.some((prompt) => prompt.kind === kind));
-  return pickWeighted(kinds, (kind) => getKindWeight(kind, context), context.getRandom);
+  return pickWeighted(kinds, (kind) => context.weightByKind[kind], context.getRandom);
 }
 
 function pickPrompt(candidates: readonly Prompt[], context: SelectionContext): Prompt {
@@ -89,13 +90,13 @@ function pickCareItem(prompt: Prompt, context: SelectionContext): CareItem {
 
 /** True when `kind` was more likely than the average kind and its latest check-ins went well. */
 function hasKindGoneWell(kind: Kind, context: SelectionContext): boolean {
-  const totalWeight = KINDS.reduce((sum, each) => sum + getKindWeight(each, context), 0);
+  const totalWeight = KINDS.reduce((sum, each) => sum + context.weightByKind[each], 0);
   const wellCount = context.history
     .filter(({ mission, checkIn }) => mission.kind === kind && checkIn)
     .slice(-RECENT_CHECK_IN_COUNT)
     .filter(({ checkIn }) => checkIn?.outcome === 'well').length;
   return (
-    wellCount >= MIN_RECENT_WELL_COUNT && getKindWeight(kind, context) > totalWeight / KINDS.length
+    wellCount >= MIN_RECENT_WELL_COUNT && context.weightByKind[kind] > totalWeight / KINDS.length
   );
 }
 
@@ -110,10 +111,12 @@ export function selectMission(input: SelectionInput): Selection {
   const { date, randomSeed, alternateIndex } = input;
   const historyStart = getHistoryStart(date);
   const history = input.history.filter(({ mission }) => mission.date >= historyStart);
+  const factors = input.isPro ? computeProFactors(history, date) : NEUTRAL_FACTORS;
   const context: SelectionContext = {
     ...input,
     history,
-    factors: input.isPro ? computeProFactors(history, date) : NEUTRAL_FACTORS,
+    factors,
+    weightByKind: applyKindFactors(input.weightByKind, factors),
     getRandom: createRandomSource(randomSeed, Date.parse(date) / millisecondsInDay, alternateIndex),
   };
 

@@ -11,12 +11,21 @@ import { syncOutput } from './syncOutput';
 export function listNotifications(state: AppState, clock: Clock): ScheduledNotification[] {
   if (state.hasNotificationPermission === false) return [];
   const { t } = state.i18n;
+  const textByType = {
+    reminder: {
+      channelName: t('notifications.reminder.channelName'),
+      body: t('notifications.reminder.body'),
+    },
+    headsUp: {
+      channelName: t('notifications.headsUp.channelName'),
+      body: t('notifications.headsUp.body'),
+    },
+  };
   return computeNotificationSchedule(state, clock).map(({ type, date, epochMs, repeatsDaily }) => ({
     id: `${type}-${date}`,
     channelId: type,
-    channelName: t(`notifications.${type}.channelName`),
     title: displayName,
-    body: t(`notifications.${type}.body`),
+    ...textByType[type],
     epochMs,
     repeatsDaily,
   }));

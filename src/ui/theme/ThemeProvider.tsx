@@ -1,9 +1,9 @@
 import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
 import { MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
 import type { MD3Theme } from 'react-native-paper';
 import { useI18n } from '../../i18n/I18nContext';
-import { useColors, useIsDark, type Colors } from './theme';
+import { getColors, IsDarkContext, type Colors } from './theme';
 
 function createPaperTheme(colors: Colors, isDark: boolean): MD3Theme {
   const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
@@ -32,14 +32,16 @@ function createPaperTheme(colors: Colors, isDark: boolean): MD3Theme {
 
 /** Applies the system's color scheme and the language's layout direction to `children`. */
 export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
-  const colors = useColors();
-  const isDark = useIsDark();
+  const isDark = useColorScheme() === 'dark';
+  const colors = getColors(isDark);
   const { direction } = useI18n();
   const paperTheme = useMemo(() => createPaperTheme(colors, isDark), [colors, isDark]);
   return (
     <View style={[styles.root, { direction, backgroundColor: colors.background }]}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-      <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+      <IsDarkContext value={isDark}>
+        <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+      </IsDarkContext>
     </View>
   );
 }

@@ -1,4 +1,5 @@
-import { useColorScheme, useWindowDimensions } from 'react-native';
+import { createContext, use } from 'react';
+import { useWindowDimensions } from 'react-native';
 import tokens from './tokens.json';
 
 export const { spacing, radius, typography } = tokens;
@@ -24,12 +25,19 @@ const DARK_COLORS: Colors = {
   pressed: 'rgba(128, 128, 128, 0.24)',
 };
 
+/** Provided once, so that components do not each subscribe to the system's color scheme. */
+export const IsDarkContext = createContext(false);
+
 export function useIsDark(): boolean {
-  return useColorScheme() === 'dark';
+  return use(IsDarkContext);
+}
+
+export function getColors(isDark: boolean): Colors {
+  return isDark ? DARK_COLORS : LIGHT_COLORS;
 }
 
 export function useColors(): Colors {
-  return useIsDark() ? DARK_COLORS : LIGHT_COLORS;
+  return getColors(useIsDark());
 }
 
 const MIN_SIDE_BY_SIDE_WIDTH = 290;
