@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import type { CareCategory } from './enums';
 import { CareItemInputSchema, type CareItemInput } from './schemas';
+import { isBlankText } from './textLength';
 
 /** The values of a form, which may be incomplete. */
 export interface CareItemDraft extends Omit<CareItemInput, 'category'> {
@@ -24,7 +25,7 @@ export function validateCareItemDraft(draft: CareItemDraft): CareItemValidation 
   const note = draft.note.trim();
 
   if (category === null) return { errorCode: 'categoryMissing' };
-  if (partnerWords === '') return { errorCode: 'wordsMissing' };
+  if (isBlankText(partnerWords)) return { errorCode: 'wordsMissing' };
   if (!v.is(entries.partnerWords, partnerWords)) return { errorCode: 'wordsTooLong' };
   if (category === 'boundary' && topics.length === 0 && !isWithoutTopic) {
     return { errorCode: 'topicsMissing' };

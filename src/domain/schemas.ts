@@ -17,6 +17,7 @@ import { MAX_KIND_WEIGHT, MIN_KIND_WEIGHT } from './learning/kindWeight';
 import { replaceUnstorableCharacters } from './storableText';
 import {
   getTextLength,
+  isBlankText,
   MAX_CARE_NOTE_LENGTH,
   MAX_CHECK_IN_NOTE_LENGTH,
   MAX_PARTNER_WORDS_LENGTH,
@@ -34,7 +35,7 @@ function createTextSchema(maxLength: number): v.GenericSchema<string> {
 function createRequiredTextSchema(maxLength: number): v.GenericSchema<string> {
   return v.pipe(
     createTextSchema(maxLength),
-    v.check((text) => text.trim() !== '', 'Text is blank'),
+    v.check((text) => !isBlankText(text), 'Text is blank'),
   );
 }
 

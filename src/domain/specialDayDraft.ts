@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { SpecialDayInputSchema, type SpecialDayInput } from './schemas';
+import { isBlankText } from './textLength';
 
 /** The values of a form, which may be incomplete. */
 export interface SpecialDayDraft extends Omit<SpecialDayInput, 'month'> {
@@ -15,7 +16,7 @@ export function validateSpecialDayDraft(draft: SpecialDayDraft): SpecialDayValid
   const { month, window, headsUp } = draft;
   const label = draft.label.trim();
 
-  if (label === '') return { errorCode: 'labelMissing' };
+  if (isBlankText(label)) return { errorCode: 'labelMissing' };
   if (!v.is(SpecialDayInputSchema.entries.label, label)) return { errorCode: 'labelTooLong' };
   if (month === null) return { errorCode: 'monthMissing' };
   return { input: { label, month, window, headsUp } };

@@ -9,3 +9,8 @@ export const MAX_SPECIAL_DAY_LABEL_LENGTH = 60;
 export function getTextLength(text: string): number {
   return countGraphemes(text);
 }
+
+/** Returns whether `text` has only whitespace and invisible format characters. */
+export function isBlankText(text: string): boolean {
+  return /^[\s\p{Cf}]*$/u.test(text);
+}

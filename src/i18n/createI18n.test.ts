@@ -50,3 +50,7 @@ test('selects the language’s plural form', () => {
 test('quotes the user’s text in the locale’s marks without interpreting it', () => {
   expect(createTestI18n('de').formatQuote('{{count}} $t(x) <b>')).toBe('„{{count}} $t(x) <b>“');
 });
+
+test('does not double the quotation marks that the user typed', () => {
+  expect(createTestI18n('en').formatQuote('"Call me"')).toBe('"Call me"');
+});

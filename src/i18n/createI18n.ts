@@ -17,10 +17,12 @@ export interface I18n extends Formatters {
   weekStartsOn: Weekday;
   /** Never pass the user's text as a key or a value. */
   t: TFunction;
-  /** Wraps `text` in the locale's quotation marks, without interpreting it. */
+  /** Wraps `text` in the locale's quotation marks, unless it was typed with its own. */
   formatQuote(text: string): string;
   formatList(items: readonly string[]): string;
 }
+
+const QUOTED_TEXT_PATTERN = /^["“„«「][^"“”«»「」]*["”“»」]$/;
 
 export function createI18n(preferences: LocalePreferences): I18n {
   const { locale, formatTag } = resolveLocale(preferences.languageTags);
@@ -48,7 +50,10 @@ export function createI18n(preferences: LocalePreferences): I18n {
     direction: getDirection(locale),
     weekStartsOn: getWeekStartByRegion(preferences.regionCode),
     t,
-    formatQuote: (text) => t('common.openingQuote') + text + t('common.closingQuote'),
+    formatQuote: (text) =>
+      QUOTED_TEXT_PATTERN.test(text)
+        ? text
+        : t('common.openingQuote') + text + t('common.closingQuote'),
     formatList: (items) => items.join(t('common.listSeparator')),
   };
 }

@@ -58,6 +58,8 @@ export function createNotifications(): Notifications {
     hasPermission: async () => canNotify(await notifyKit.getNotificationSettings()),
     requestPermission: async () => canNotify(await notifyKit.requestPermission({ badge: false })),
     async replaceSchedule(notifications) {
+      // The app is in use, so a delivered notification has served its purpose.
+      await notifyKit.cancelDisplayedNotifications();
       await notifyKit.cancelTriggerNotifications();
       for (const notification of notifications) await scheduleNotification(notification);
     },

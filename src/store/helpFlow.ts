@@ -10,7 +10,7 @@ import type { Store } from './createStore';
 import { selectConstraints } from './selectors';
 
 export interface HelpFlow {
-  /** The id that the flow's memory gets if it is saved. */
+  /** The id of the memory that saving the flow creates or, for a repeated flow, updates. */
   id: string;
   situation: Situation;
   cards: HelpCard[];
@@ -29,7 +29,7 @@ export function createHelpFlow(store: Store, situation: Situation, memoryId?: st
   const memories = readSituationMemories(database, situation, MAX_MEMORY_COUNT);
   const getRandom = createRandomSource(state.settings.randomSeed, services.clock.getEpochMs());
   return {
-    id: generateId(database),
+    id: memoryId ?? generateId(database),
     situation,
     cards: memoryId
       ? rebuildFlow({ ...options, memory: readHelpMemory(database, memoryId) })

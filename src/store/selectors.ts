@@ -5,6 +5,7 @@ import { findDayRecord, type DayRecord } from '../domain/history';
 import { getLimits } from '../domain/limits';
 import type { CareItem, Mission } from '../domain/schemas';
 import {
+  findQuotedItem,
   getConstraints,
   isMissionAllowed,
   type Constraints,
@@ -56,6 +57,11 @@ export function selectHasHeadsUp(state: AppState): boolean {
 /** Returns whether the daily reminder or a monthly heads-up is on. */
 export function selectUsesNotifications(state: AppState): boolean {
   return state.settings.reminderOn || (state.isPro && selectHasHeadsUp(state));
+}
+
+/** Returns the Care Item of `mission`, unless it has since been blocked or has changed category. */
+export function selectQuotedCareItem(state: AppState, mission: Mission): CareItem | undefined {
+  return findQuotedItem(mission, getPrompt(mission.promptId), selectConstraints(state));
 }
 
 export function selectCanAddCareItem(state: AppState): boolean {

@@ -1,7 +1,15 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useRef,
+  useState,
+  type ComponentRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { MAX_CONTENT_WIDTH, spacing, useColors } from './theme/theme';
 
 interface ScreenProps {
@@ -16,6 +24,8 @@ interface ScreenProps {
   layout?: 'stack' | 'tab' | 'sheet' | 'fullBleed';
   /** False when `children` is a list that scrolls itself. Give that list `screenStyles.content`. */
   isScrollable?: boolean;
+  /** When it changes, the content scrolls to the top and the footer briefly ignores touches. */
+  contentKey?: string;
   children: ReactNode;
 }
 
@@ -25,6 +35,7 @@ export function Screen({
   footer,
   layout = 'stack',
   isScrollable = true,
+  contentKey,
   children,
 }: ScreenProps): ReactElement {
   const { background: backgroundColor } = useColors();
@@ -33,6 +44,11 @@ export function Screen({
   const paddingTop = layout === 'stack' || layout === 'tab' ? insets.top : 0;
   const paddingBottom = layout === 'tab' ? 0 : insets.bottom;
   const paddingHorizontal = Math.max(insets.left, insets.right);
+
+  const scrollRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
+  useEffect(() => {
+    if (contentKey !== undefined) scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [contentKey]);
 
   return (
     <View
@@ -44,6 +60,7 @@ export function Screen({
       {header && <View style={screenStyles.column}>{header}</View>}
       {isScrollable ? (
         <KeyboardAwareScrollView
+          ref={scrollRef}
           bottomOffset={footerHeight + spacing.xxl}
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
@@ -56,12 +73,13 @@ export function Screen({
       )}
       {footer && (
         <KeyboardStickyView offset={{ opened: paddingBottom }} style={{ backgroundColor }}>
-          <View
+          <DoubleTapGuard
+            contentKey={contentKey}
             style={[screenStyles.column, styles.footer]}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           >
             {footer}
-          </View>
+          </DoubleTapGuard>
         </KeyboardStickyView>
       )}
     </View>

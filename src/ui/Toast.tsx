@@ -28,6 +28,8 @@ type SetToast = (toast: Toast | null) => void;
 
 const DURATION_MS_BY_TYPE = { success: 4000, error: 10_000 };
 
+const HEADER_CLEARANCE = 76;
+
 const ToastContext = createContext<Toast | null>(null);
 const SetToastContext = createContext<SetToast | null>(null);
 
@@ -56,7 +58,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   );
 }
 
-/** Draws the current toast at the top, where neither the keyboard nor an action covers it. */
+/** Draws the current toast below the header, where neither the keyboard nor an action covers it. */
 export function ToastOutlet(): ReactElement | null {
   const toast = use(ToastContext);
   const showToast = useShowToast();
@@ -66,7 +68,10 @@ export function ToastOutlet(): ReactElement | null {
 
   const isError = toast.type === 'error';
   return (
-    <Animated.View entering={FadeIn} style={[styles.outlet, { top: insets.top + spacing.sm }]}>
+    <Animated.View
+      entering={FadeIn}
+      style={[styles.outlet, { top: insets.top + HEADER_CLEARANCE }]}
+    >
       <View style={screenStyles.column}>
         <Touchable
           role="alert"

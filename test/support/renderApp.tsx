@@ -1,10 +1,11 @@
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { App } from '../../src/App';
 import { readUserData } from '../../src/database/userData';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../src/ui/DoubleTapGuard';
 import { createTestServices } from './createTestServices';
 
 /** Runs the timers due within `durationMs`. The fake clock's time stays as it is. */
-export async function advanceTimers(durationMs = 50) {
+export async function advanceTimers(durationMs = DOUBLE_TAP_INTERVAL_MS) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 

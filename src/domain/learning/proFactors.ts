@@ -1,6 +1,7 @@
 import { getWeekday, type CalendarDate } from '../calendar';
 import type { Kind } from '../enums';
 import type { DayRecord } from '../history';
+import { isCompletedAct } from '../progress/acts';
 import type { EffortLevel } from '../prompt';
 import type { CheckIn } from '../schemas';
 
@@ -64,10 +65,11 @@ export function computeProFactors(
   date: CalendarDate,
 ): LearningFactors {
   const successRate = getMean(listValues(history, getSuccess));
-  const meanEffort = getMean(listValues(history, getEffort));
+  const acts = history.filter(isCompletedAct);
+  const meanEffort = getMean(listValues(acts, getEffort));
   const weekday = getWeekday(date);
-  const weekdayHistory = history.filter(({ mission }) => getWeekday(mission.date) === weekday);
-  const effortExcess = getShrunkExcess(listValues(weekdayHistory, getEffort), meanEffort);
+  const weekdayActs = acts.filter(({ mission }) => getWeekday(mission.date) === weekday);
+  const effortExcess = getShrunkExcess(listValues(weekdayActs, getEffort), meanEffort);
 
   return {
     getKindFactor(kind) {

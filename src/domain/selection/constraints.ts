@@ -7,7 +7,7 @@ export interface Constraints {
   blockedTopics: ReadonlySet<Topic>;
   dislikedTopics: ReadonlySet<Topic>;
   preferredTopics: ReadonlySet<Topic>;
-  /** Care Items that a mission may quote: no boundary, and none with a blocked topic. */
+  /** Excludes boundaries, items with a blocked topic and, while apart, items about touch. */
   quotableItems: readonly CareItem[];
   quotableCategories: ReadonlySet<CareCategory>;
   isApart: boolean;
@@ -31,8 +31,9 @@ export function getConstraints(
     ...settings.blockedTopics,
     ...listTopics(careItems, ['boundary']),
   ]);
+  const unquotableTopics = settings.isApart ? new Set(blockedTopics).add('touch') : blockedTopics;
   const quotableItems = careItems.filter(
-    ({ category, topics }) => category !== 'boundary' && !hasAnyTopic(topics, blockedTopics),
+    ({ category, topics }) => category !== 'boundary' && !hasAnyTopic(topics, unquotableTopics),
   );
   return {
     blockedTopics,
@@ -50,6 +51,16 @@ export function isPromptAllowed(prompt: Prompt, constraints: Constraints): boole
   return !prompt.needsCareCategory || constraints.quotableCategories.has(prompt.needsCareCategory);
 }
 
+export function findQuotedItem(
+  mission: Mission,
+  prompt: Prompt,
+  { quotableItems }: Constraints,
+): CareItem | undefined {
+  return quotableItems.find(
+    ({ id, category }) => id === mission.careItemId && category === prompt.needsCareCategory,
+  );
+}
+
 /** Returns whether `mission`, whose prompt is `prompt`, may still be offered with its Care Item. */
 export function isMissionAllowed(
   mission: Mission,
@@ -57,7 +68,5 @@ export function isMissionAllowed(
   constraints: Constraints,
 ): boolean {
   if (!isPromptAllowed(prompt, constraints)) return false;
-  if (!prompt.needsCareCategory) return true;
-  const careItem = constraints.quotableItems.find(({ id }) => id === mission.careItemId);
-  return careItem?.category === prompt.needsCareCategory;
+  return !prompt.needsCareCategory || findQuotedItem(mission, prompt, constraints) !== undefined;
 }

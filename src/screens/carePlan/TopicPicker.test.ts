@@ -49,12 +49,12 @@ test('keeps a deselected topic visible', async () => {
   expect(screen.getByRole('checkbox', { name: 'Photos' })).not.toBeChecked();
 });
 
-test('keeps the topics of a saved item when its words change', async () => {
+test('adds the topics of newly typed words to those of a saved item', async () => {
   await openSavedBoundary(['jokes']);
 
   await typePartnerWords('No selfies');
 
-  expect(listCheckedLabels()).toEqual(['Jokes and teasing']);
+  expect(listCheckedLabels()).toEqual(['Jokes and teasing', 'Photos']);
 });
 
 test('shows every topic and "None of these" after "More"', async () => {
@@ -93,4 +93,18 @@ test('restores "None of these" for a saved boundary without topics', async () =>
   await openSavedBoundary([]);
 
   expect(listCheckedLabels()).toEqual(['None of these']);
+});
+
+test('does not restore a topic that the user declined for the saved words', async () => {
+  const careItem = createCareItem({
+    category: 'boundary',
+    partnerWords: 'No selfies',
+    topics: ['jokes'],
+  });
+  const { pressButton } = await openCarePlan({ careItems: [careItem] });
+  await pressButton(/No selfies/);
+
+  await typePartnerWords('No selfies, please');
+
+  expect(listCheckedLabels()).toEqual(['Jokes and teasing']);
 });

@@ -39,14 +39,14 @@ function createDraft(savedItem: CareItem | undefined, today: CalendarDate): Care
   };
 }
 
-/** Holds the form's values. A new item's topics follow its words until the user changes them. */
+/** Holds the form's values. Newly typed words add their topics until the user selects manually. */
 export function useCareItemDraft(savedItem: CareItem | undefined): CareItemDraftControls {
   const { locale } = useI18n();
   const today = useAppState((state) => state.today);
   const [initialDraft] = useState(() => createDraft(savedItem, today));
   const [draft, setDraft] = useState(initialDraft);
   const [leadingTopics, setLeadingTopics] = useState(initialDraft.topics);
-  const [isPreselecting, setIsPreselecting] = useState(!savedItem);
+  const [isPreselecting, setIsPreselecting] = useState(true);
 
   function updateDraft(changes: Partial<CareItemDraft>): void {
     setDraft((current) => ({ ...current, ...changes }));
@@ -61,9 +61,15 @@ export function useCareItemDraft(savedItem: CareItem | undefined): CareItemDraft
     changeWords(partnerWords) {
       updateDraft({ partnerWords });
       if (!isPreselecting) return;
-      const topics = getTopicMatcher(locale)(partnerWords);
+      const matchTopics = getTopicMatcher(locale);
+      // The user has already accepted or declined the topics that the saved words match.
+      const reviewedTopics = [...initialDraft.topics, ...matchTopics(initialDraft.partnerWords)];
+      const newTopics = matchTopics(partnerWords).filter(
+        (topic) => !reviewedTopics.includes(topic),
+      );
+      const topics = [...initialDraft.topics, ...newTopics];
       setLeadingTopics(topics);
-      updateDraft({ topics });
+      updateDraft({ topics, isWithoutTopic: initialDraft.isWithoutTopic && topics.length === 0 });
     },
     toggleTopic(topic) {
       const topics = toggleValue(draft.topics, topic, TOPICS);

@@ -89,3 +89,13 @@ test('shows an error when the deletion fails', async () => {
 
   expect(screen.getByRole('alert')).toHaveTextContent(/couldn’t be deleted/);
 });
+
+test('saving a repeated flow updates its memory instead of adding one', async () => {
+  const app = await openMemory();
+  await runFlowAgain(app);
+  await app.pressRole('checkbox', 'I gave advice too soon');
+
+  await app.pressButton('Save');
+
+  expect(app.readData().helpMemories).toEqual([{ ...MEMORY, noticed: ['advisedTooSoon'] }]);
+});

@@ -22,9 +22,9 @@ export function LegalDocument({ page }: { page: keyof typeof LEGAL_DOCUMENTS }):
         <Card key={key}>
           <View style={styles.titleRow}>
             <TintedBadge icon={icon} tint={tint} />
-            <Heading variant="quote">{t(`legal.${key}.title`)}</Heading>
+            <Heading variant="quote">{t(`${key}.title`)}</Heading>
           </View>
-          <Text isSecondary>{t(`legal.${key}.text`)}</Text>
+          <Text isSecondary>{t(`${key}.text`)}</Text>
         </Card>
       ))}
     </>

@@ -9,26 +9,26 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trash from 'lucide-react-native/icons/trash';
 
-/** Each section's `key` names a translation under `legal` that has a `title` and a `text`. */
+/** Each section's `key` names a translation that has a `title` and a `text`. */
 export const LEGAL_DOCUMENTS = {
   terms: {
     illustration: 'care',
     sections: [
-      { key: 'terms.scope', icon: Info, tint: 'repair' },
-      { key: 'terms.payment', icon: Sparkles, tint: 'appreciate' },
-      { key: 'terms.renewal', icon: RefreshCw, tint: 'listen' },
-      { key: 'terms.ownership', icon: NotebookText, tint: 'care' },
-      { key: 'terms.store', icon: Scale, tint: 'reconnect' },
+      { key: 'legal.terms.scope', icon: Info, tint: 'repair' },
+      { key: 'legal.terms.payment', icon: Sparkles, tint: 'appreciate' },
+      { key: 'legal.terms.renewal', icon: RefreshCw, tint: 'listen' },
+      { key: 'legal.terms.ownership', icon: NotebookText, tint: 'care' },
+      { key: 'legal.terms.store', icon: Scale, tint: 'reconnect' },
     ],
   },
   privacy: {
     illustration: 'listen',
     sections: [
-      { key: 'privacy.collection', icon: Smartphone, tint: 'listen' },
-      { key: 'privacy.backups', icon: Archive, tint: 'care' },
-      { key: 'privacy.discretion', icon: EyeOff, tint: 'repair' },
-      { key: 'privacy.purchases', icon: CreditCard, tint: 'appreciate' },
-      { key: 'privacy.deletion', icon: Trash, tint: 'reconnect' },
+      { key: 'legal.privacy.collection', icon: Smartphone, tint: 'listen' },
+      { key: 'legal.privacy.backups', icon: Archive, tint: 'care' },
+      { key: 'legal.privacy.discretion', icon: EyeOff, tint: 'repair' },
+      { key: 'legal.privacy.purchases', icon: CreditCard, tint: 'appreciate' },
+      { key: 'legal.privacy.deletion', icon: Trash, tint: 'reconnect' },
     ],
   },
 } as const;

@@ -130,3 +130,14 @@ describe('the offer on Today', () => {
     expect(screen.getByRole('button', { name: OFFER_NAME })).toBeOnTheScreen();
   });
 });
+
+test('does not quote a like whose topic is blocked', async () => {
+  await openOfferedReview({
+    careItems: [
+      createCareItem({ partnerWords: 'Long hugs.', topics: ['touch'], heardOn: '2026-12-31' }),
+    ],
+    settings: { blockedTopics: ['touch'] },
+  });
+
+  expect(screen.queryByText('“Long hugs.”')).not.toBeOnTheScreen();
+});

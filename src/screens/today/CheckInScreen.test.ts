@@ -112,3 +112,12 @@ test('checks in yesterday’s pending mission and leaves today’s pending', asy
     { date: '2027-01-09', status: 'pending' },
   ]);
 });
+
+test('needs no effort rating for "Didn’t happen"', async () => {
+  const { pressButton, pressRole } = await renderApp();
+  await pressButton('Done');
+
+  await pressRole('radio', 'Didn’t happen');
+
+  expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled();
+});

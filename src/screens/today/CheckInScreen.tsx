@@ -1,17 +1,19 @@
 import { useState, type ReactElement } from 'react';
 import * as v from 'valibot';
 import { readDayRecord } from '../../database/dayRecords';
-import { OUTCOMES } from '../../domain/enums';
+import { OUTCOMES, type Outcome } from '../../domain/enums';
 import { CheckInInputSchema } from '../../domain/schemas';
 import { MAX_CHECK_IN_NOTE_LENGTH } from '../../domain/textLength';
 import { useI18n } from '../../i18n/I18nContext';
 import type { RouteProps } from '../../navigation/routes';
 import { saveCheckIn } from '../../store/commands/missions';
 import { useAppState, useStore } from '../../store/hooks';
+import { selectQuotedCareItem } from '../../store/selectors';
 import { Button } from '../../ui/Button';
 import { ListGroup } from '../../ui/ListGroup';
 import { SwitchRow } from '../../ui/ListRow';
 import { ICON_BY_OUTCOME } from '../../ui/outcomes';
+import { QuoteCard } from '../../ui/QuoteCard';
 import { RadioTiles } from '../../ui/RadioTiles';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
@@ -30,6 +32,7 @@ export function CheckInScreen({ navigation, route }: RouteProps<'CheckIn'>): Rea
   const isToday = useAppState((state) => state.today === date);
 
   const [record] = useState(() => readDayRecord(store.database, date));
+  const careItem = useAppState((state) => record && selectQuotedCareItem(state, record.mission));
   const saved = record?.checkIn ?? { outcome: null, effort: null, note: '' };
   const [outcome, setOutcome] = useState(saved.outcome);
   const [effort, setEffort] = useState(saved.effort);
@@ -39,6 +42,12 @@ export function CheckInScreen({ navigation, route }: RouteProps<'CheckIn'>): Rea
 
   const input = { outcome, effort, note: note.trim() };
   const isValid = v.is(CheckInInputSchema, input);
+
+  function changeOutcome(nextOutcome: Outcome): void {
+    setOutcome(nextOutcome);
+    // An act that did not happen needs no rating.
+    if (nextOutcome === 'not_done') setEffort(effort ?? 1);
+  }
 
   function closeSavedSheet(): void {
     store.services.playHaptic();
@@ -71,6 +80,9 @@ export function CheckInScreen({ navigation, route }: RouteProps<'CheckIn'>): Rea
           {t(`prompts.${record.mission.promptId}.text`)}
         </Text>
       )}
+      {careItem && !isToday && (
+        <QuoteCard caption={t('today.theySaid')} text={careItem.partnerWords} />
+      )}
       <RadioTiles
         label={t('today.checkIn.title')}
         options={OUTCOMES.map((value) => ({
@@ -79,7 +91,7 @@ export function CheckInScreen({ navigation, route }: RouteProps<'CheckIn'>): Rea
           icon: ICON_BY_OUTCOME[value],
         }))}
         value={outcome}
-        onChange={setOutcome}
+        onChange={changeOutcome}
       />
       <EffortScale value={effort} onChange={setEffort} />
       <TextField

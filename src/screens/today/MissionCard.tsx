@@ -4,7 +4,7 @@ import { getPrompt } from '../../catalog/prompts';
 import type { Mission } from '../../domain/schemas';
 import { useI18n } from '../../i18n/I18nContext';
 import { useAppState } from '../../store/hooks';
-import { selectCareItem } from '../../store/selectors';
+import { selectQuotedCareItem } from '../../store/selectors';
 import { HeroCard } from '../../ui/HeroCard';
 import { KindLabel } from '../../ui/kinds';
 import { QuoteCard } from '../../ui/QuoteCard';
@@ -14,7 +14,8 @@ import { spacing } from '../../ui/theme/theme';
 export function MissionCard({ mission }: { mission: Mission }): ReactElement {
   const { t } = useI18n();
   const { kind, promptId, selectionReason } = mission;
-  const careItem = useAppState((state) => selectCareItem(state, mission.careItemId));
+  const careItem = useAppState((state) => selectQuotedCareItem(state, mission));
+  const reason = t(`prompts.${promptId}.reason`);
   return (
     <HeroCard kind={kind}>
       <View style={styles.metadata}>
@@ -30,8 +31,9 @@ export function MissionCard({ mission }: { mission: Mission }): ReactElement {
           {t('today.whyThis')}
         </Text>
         <Text variant="label" isSecondary>
-          {t(`prompts.${promptId}.reason`)}
-          {selectionReason && ` ${t(`today.reasons.${selectionReason}`)}`}
+          {selectionReason
+            ? t('today.reasonAndCause', { reason, cause: t(`today.reasons.${selectionReason}`) })
+            : reason}
         </Text>
       </View>
     </HeroCard>

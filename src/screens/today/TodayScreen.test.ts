@@ -81,3 +81,13 @@ test('creates the mission from the empty state once storage accepts writes', asy
 
   expect(screen.getByRole('button', { name: 'Done' })).toBeOnTheScreen();
 });
+
+test('a double tap on "Another choice" spends one alternate', async () => {
+  const { user } = await renderApp();
+  const button = screen.getByRole('button', { name: 'Another choice' });
+
+  await user.press(button);
+  await user.press(button);
+
+  expect(screen.getByText('1 left')).toBeOnTheScreen();
+});

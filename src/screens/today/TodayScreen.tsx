@@ -1,6 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import type { Mission } from '../../domain/schemas';
 import { useI18n } from '../../i18n/I18nContext';
 import { refreshToday } from '../../store/commands/missions';
 import { useAppState } from '../../store/hooks';
@@ -9,35 +7,21 @@ import { Button } from '../../ui/Button';
 import { IllustratedMessage } from '../../ui/IllustratedMessage';
 import { Screen } from '../../ui/Screen';
 import { useIsLargeText } from '../../ui/theme/theme';
-import { useAnnouncement } from '../../ui/useAnnouncement';
 import { ThisWeekCard } from '../progress/ThisWeekCard';
 import { TabHeader } from '../shared/headers';
 import { useRunCommand } from '../shared/useRunCommand';
 import { FinishedCard } from './FinishedCard';
 import { FollowUpRows } from './FollowUpRows';
 import { DoneButton, SecondaryActions } from './MissionActions';
+import { MissionAnnouncer } from './MissionAnnouncer';
 import { MissionCard } from './MissionCard';
 
-/** Speaks the prompt or the result whenever it changes while Today is visible. */
-function useMissionAnnouncement(mission: Mission | undefined): void {
-  const { t } = useI18n();
-  const isFocused = useIsFocused();
-  const isLocked = useAppState((state) => state.isLocked);
-
-  function describeMission({ status, promptId }: Mission): string {
-    return status === 'pending' ? t(`prompts.${promptId}.text`) : t(`today.${status}.title`);
-  }
-
-  useAnnouncement(mission && isFocused && !isLocked ? describeMission(mission) : undefined);
-}
-
-export function TodayScreen(): ReactElement {
+function TodayContent(): ReactElement {
   const { t, formatDate } = useI18n();
   const runCommand = useRunCommand();
   const isLargeText = useIsLargeText();
   const today = useAppState((state) => state.today);
   const record = useAppState(selectTodayRecord);
-  useMissionAnnouncement(record?.mission);
 
   const header = (
     <TabHeader title={t('common.tabs.today')} subtitle={formatDate(today, 'weekdayAndDate')} />
@@ -62,7 +46,7 @@ export function TodayScreen(): ReactElement {
   const { mission } = record;
   if (mission.status !== 'pending') {
     return (
-      <Screen layout="tab">
+      <Screen layout="tab" contentKey={mission.status}>
         {header}
         <FinishedCard record={record} />
         <ThisWeekCard />
@@ -75,6 +59,7 @@ export function TodayScreen(): ReactElement {
   return (
     <Screen
       layout="tab"
+      contentKey={mission.promptId}
       footer={
         <>
           <DoneButton date={mission.date} />
@@ -87,5 +72,14 @@ export function TodayScreen(): ReactElement {
       {isLargeText && <SecondaryActions />}
       <FollowUpRows status={mission.status} />
     </Screen>
+  );
+}
+
+export function TodayScreen(): ReactElement {
+  return (
+    <>
+      <MissionAnnouncer />
+      <TodayContent />
+    </>
   );
 }

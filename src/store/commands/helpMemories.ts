@@ -9,7 +9,7 @@ import type { Store } from '../createStore';
 /** The caller supplies `id`, so saving the same input twice equals saving it once. */
 export type HelpMemoryInput = Omit<HelpMemory, 'savedAt'>;
 
-function insertHelpMemory({ database, services }: Store, input: HelpMemoryInput): void {
+function writeHelpMemory({ database, services }: Store, input: HelpMemoryInput): void {
   const memory = v.parse(HelpMemorySchema, { ...input, savedAt: getTimestamp(services.clock) });
   helpMemoriesTable.upsertRow(database, memory);
 }
@@ -18,12 +18,12 @@ export function saveHelpMemory(
   store: Store,
   input: HelpMemoryInput,
 ): { status: 'saved' | 'limitReached' } {
-  if (hasHelpMemory(store.database, input.id)) return { status: 'saved' };
   const maxCount = getLimits(getCurrentState(store).isPro).helpMemories;
-  if (helpMemoriesTable.countRows(store.database) >= maxCount) return { status: 'limitReached' };
+  const isFull = helpMemoriesTable.countRows(store.database) >= maxCount;
+  if (isFull && !hasHelpMemory(store.database, input.id)) return { status: 'limitReached' };
 
   commitChanges(store, () => {
-    insertHelpMemory(store, input);
+    writeHelpMemory(store, input);
     return {};
   });
   return { status: 'saved' };
@@ -38,7 +38,7 @@ export function replaceHelpMemory(store: Store, replacedId: string, input: HelpM
 
   commitChanges(store, () => {
     helpMemoriesTable.deleteRow(store.database, replacedId);
-    insertHelpMemory(store, input);
+    writeHelpMemory(store, input);
     return {};
   });
 }

@@ -31,7 +31,7 @@ export const YearCard = memo(function YearCard({
   const [selectedMonth, setSelectedMonth] = useState<CalendarMonth | null>(null);
   const months = useMemo(() => listCalendarMonths(today, range), [range, today]);
   const kindByDate = useFocusedQuery(
-    useCallback((database) => readKindByDate(database, range.earliestWeekStart), [range]),
+    useCallback((database) => readKindByDate(database, months[0]!.monthStart), [months]),
   );
   const actKinds = months.flatMap(({ cells }) =>
     cells.flatMap(({ date }) => kindByDate.get(date) ?? []),
