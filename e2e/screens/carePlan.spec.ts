@@ -5,7 +5,7 @@ import { scrollToElement, swipeElement } from '../support/gestures';
 
 const [BOUNDARY, LIKE] = SAMPLE_CARE_ITEMS;
 
-test('list and editing @main @locales', async ({ app, page }) => {
+test('list and editing @main', async ({ app, page }) => {
   await openCarePlan(app, { scenario: 'pro-week' });
   await app.captureScreen('care-plan-list');
   await page.getByRole('button', { name: LIKE.partnerWords }).click();
@@ -14,7 +14,7 @@ test('list and editing @main @locales', async ({ app, page }) => {
   await app.captureScreen('care-plan-delete');
 });
 
-test('first item @main @locales', async ({ app, page }) => {
+test('first item @main', async ({ app, page }) => {
   const { t } = app;
   await openCarePlan(app, { scenario: 'first-day' });
   await app.captureScreen('care-plan-empty');
@@ -61,7 +61,7 @@ for (const [scenario, name] of [
   });
 }
 
-test('swiped boundary @locales', async ({ app, page }) => {
+test('swiped boundary', async ({ app, page }) => {
   await openCarePlan(app, { scenario: 'pro-week' });
   const card = page.getByRole('button', { name: BOUNDARY.partnerWords });
   const direction = await card.evaluate((element) => getComputedStyle(element).direction);
@@ -74,7 +74,7 @@ test('long list', async ({ app }) => {
   await app.captureScreen('care-plan-long-list');
 });
 
-test('topics to avoid @main @locales', async ({ app }) => {
+test('topics to avoid @main', async ({ app }) => {
   const { t } = app;
   await openCarePlan(app, { scenario: 'free-month' });
   await app.pressButton(t('carePlan.topicsToAvoid.title'));

@@ -16,7 +16,7 @@ async function advanceToQuestion(app, page) {
   while (await nextButton.isVisible());
 }
 
-test('flow from the grid to saving @main @locales', async ({ app, page }) => {
+test('flow from the grid to saving @main', async ({ app, page }) => {
   const { t } = app;
   await openHelp(app, 'free-month');
   await app.captureScreen('help-grid');
@@ -69,7 +69,7 @@ test('reduced motion', async ({ app, page }) => {
   expect(app.pageFaults.splice(0)).toEqual([expect.stringContaining('Reduced motion setting')]);
 });
 
-test('free limit after a lapse @main @locales', async ({ app, page }) => {
+test('free limit after a lapse @main', async ({ app, page }) => {
   await openHelp(app, 'lapsed');
   await startFlow(app, 'upset');
   await advanceToQuestion(app, page);
@@ -79,7 +79,7 @@ test('free limit after a lapse @main @locales', async ({ app, page }) => {
   await app.captureScreen('help-limit-selected');
 });
 
-test('memory and its deletion @main @locales', async ({ app, page }) => {
+test('memory and its deletion @main', async ({ app, page }) => {
   await openHelp(app, 'free-month');
   await page.getByRole('button', { name: app.t('helpCards.observations.pausingHelped') }).click();
   await app.captureScreen('help-memory');
@@ -117,7 +117,7 @@ test('storage that refuses writes', async ({ app, page }) => {
   );
 });
 
-test('crisis screen @main @locales', async ({ app }) => {
+test('crisis screen @main', async ({ app }) => {
   await openHelp(app, 'first-day');
   await app.pressButton(app.t('help.crisis.link'));
   await app.captureScreen('help-crisis');

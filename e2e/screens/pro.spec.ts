@@ -12,7 +12,7 @@ async function waitForHeading(page, name) {
   await expect(page.getByRole('heading', { name })).toBeVisible();
 }
 
-test('offer @main @locales', async ({ app, page }) => {
+test('offer @main', async ({ app, page }) => {
   await openOffer(app);
   await app.captureScreen('pro-offer');
   await page.getByRole('button', { name: app.t('legal.privacy.title') }).scrollIntoViewIfNeeded();

@@ -12,7 +12,7 @@ function pressDay(page, result) {
   return page.getByTestId('chart').getByRole('button', { name: result }).first().click();
 }
 
-test('week, day and notes @main @locales', async ({ app, page }) => {
+test('week, day and notes @main', async ({ app, page }) => {
   const { t } = app;
   await openProgress(app, page, { scenario: 'free-month' });
   await app.captureScreen('progress-this-week');
@@ -24,11 +24,11 @@ test('week, day and notes @main @locales', async ({ app, page }) => {
   await app.captureScreen('progress-notes');
   await page.getByTestId('notes').getByRole('button').first().click();
   await app.captureScreen('progress-day');
-  await page.getByText(t('progress.day.note'), { exact: true }).scrollIntoViewIfNeeded();
+  await page.getByText(t('progress.day.note'), { exact: true }).last().scrollIntoViewIfNeeded();
   await app.captureScreen('progress-day-check-in');
 });
 
-test('weekly review @main @locales', async ({ app, page }) => {
+test('weekly review @main', async ({ app, page }) => {
   const { t } = app;
   await app.openPreview({ scenario: 'free-month' });
   await app.pressRow(t('progress.review.title'));
@@ -39,7 +39,7 @@ test('weekly review @main @locales', async ({ app, page }) => {
   await app.captureScreen('progress-review-idea');
 });
 
-test('year at a glance @main @locales', async ({ app, page }) => {
+test('year at a glance @main', async ({ app, page }) => {
   await openProgress(app, page, { scenario: 'pro-year' });
   await app.captureScreen('progress-pro');
   await scrollToHeading(page, app.t('progress.year.title'));

@@ -1,7 +1,7 @@
 import { expect, test } from '../support/fixtures';
 import { openSettings, setForeground } from '../support/settingsFlows';
 
-test('settings @main @locales', async ({ app, page }) => {
+test('settings @main', async ({ app, page }) => {
   const { t } = app;
   await openSettings(app);
   await app.pressRole('switch', t('settings.reminder.title'));

@@ -3,7 +3,7 @@ import { openSpecialDays } from '../support/carePlan';
 import { test } from '../support/fixtures';
 import { scrollToElement } from '../support/gestures';
 
-test('list and editing @main @locales', async ({ app }) => {
+test('list and editing @main', async ({ app }) => {
   await openSpecialDays(app, { scenario: 'free-month' });
   await app.captureScreen('special-days-list');
   await app.pressRow(SAMPLE_SPECIAL_DAYS[0].label);

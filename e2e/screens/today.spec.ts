@@ -1,7 +1,7 @@
 import { openFilledCheckIn } from '../support/checkIn';
 import { expect, test } from '../support/fixtures';
 
-test('daily loop @main @locales', async ({ app, page }) => {
+test('daily loop @main', async ({ app, page }) => {
   const { t } = app;
   await app.openPreview({ scenario: 'free-month' });
   await app.captureScreen('today-pending');

@@ -15,6 +15,8 @@ interface ButtonProps {
   icon?: LucideIcon;
   /** Small text after the label, such as a remaining count. */
   detail?: string;
+  /** For a row of minor links. */
+  isCompact?: boolean;
   isDisabled?: boolean;
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
@@ -37,6 +39,7 @@ export function Button({
   variant = 'primary',
   icon,
   detail,
+  isCompact = false,
   isDisabled = false,
   isBusy = false,
   style,
@@ -53,12 +56,22 @@ export function Button({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
-      style={[styles.button, fill !== undefined && [styles.filled, { backgroundColor }], style]}
+      style={[
+        styles.button,
+        fill !== undefined && [styles.filled, { backgroundColor }],
+        isCompact && styles.compact,
+        style,
+      ]}
     >
       {isBusy && <ActivityIndicator color={textColor} />}
       {!isBusy && icon && <Icon icon={icon} size={20} color={textColor} />}
       <View style={styles.labels}>
-        <Text weight={variant === 'secondary' ? '500' : '600'} align="center" color={textColor}>
+        <Text
+          variant={isCompact ? 'label' : 'body'}
+          weight={variant === 'secondary' ? '500' : '600'}
+          align="center"
+          color={textColor}
+        >
           {label}
         </Text>
         {detail !== undefined && (
@@ -81,6 +94,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radius.hero,
   },
+  compact: { paddingHorizontal: spacing.sm },
   filled: { minHeight: 52 },
   labels: {
     flexShrink: 1,

@@ -65,15 +65,12 @@ export function Dialog({
         style={styles.overlay}
         contentContainerStyle={[styles.dialog, { width, backgroundColor: colors.surface }]}
       >
-        <ScrollView
-          role="alertdialog"
-          aria-label={title}
-          bounces={false}
-          contentContainerStyle={styles.content}
-        >
-          <Heading>{title}</Heading>
-          {message !== undefined && <Text isSecondary>{message}</Text>}
-          {children}
+        <View role="alertdialog" aria-label={title} style={styles.body}>
+          <ScrollView bounces={false} contentContainerStyle={styles.content}>
+            <Heading>{title}</Heading>
+            {message !== undefined && <Text isSecondary>{message}</Text>}
+            {children}
+          </ScrollView>
           <View style={styles.actions}>
             <Button
               label={confirmLabel}
@@ -88,7 +85,7 @@ export function Dialog({
               />
             )}
           </View>
-        </ScrollView>
+        </View>
       </PaperModal>
     </Portal>
   );
@@ -97,6 +94,7 @@ export function Dialog({
 const styles = StyleSheet.create({
   overlay: { padding: spacing.lg, alignItems: 'center' },
   dialog: { maxHeight: '100%', borderRadius: radius.hero },
-  content: { padding: spacing.xl, gap: spacing.md },
-  actions: { gap: spacing.sm, marginTop: spacing.sm },
+  body: { flexShrink: 1 },
+  content: { padding: spacing.xl, paddingBottom: spacing.md, gap: spacing.md },
+  actions: { gap: spacing.sm, padding: spacing.xl, paddingTop: spacing.sm },
 });

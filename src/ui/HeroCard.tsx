@@ -1,15 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import type { Kind } from '../domain/enums';
 import { Illustration } from './illustrations/Illustration';
-import { MOTION_DURATION_MS, radius, spacing, useColors } from './theme/theme';
+import { MAX_CONTENT_WIDTH, MOTION_DURATION_MS, radius, spacing, useColors } from './theme/theme';
+
+const MIN_ARTWORK_HEIGHT = 72;
+const SHORT_WINDOW_HEIGHT = 700;
 
 interface HeroCardProps {
   kind: Kind;
   /** Replaces the kind's landscape. It must fill its parent with absolute positioning. */
   artwork?: ReactNode;
-  /** Raise it on a long screen, which has no spare height. */
+  /** Raise it on a long screen, which has no spare height. A short window ignores it. */
   minArtworkHeight?: number;
   children: ReactNode;
 }
@@ -18,16 +21,20 @@ interface HeroCardProps {
 export function HeroCard({
   kind,
   artwork,
-  minArtworkHeight = 72,
+  minArtworkHeight = MIN_ARTWORK_HEIGHT,
   children,
 }: HeroCardProps): ReactElement {
   const colors = useColors();
+  const { width, height } = useWindowDimensions();
+  const minHeight = height < SHORT_WINDOW_HEIGHT ? MIN_ARTWORK_HEIGHT : minArtworkHeight;
+  // A landscape that is taller than it is wide loses its sides.
+  const maxHeight = artwork ? undefined : Math.min(width, MAX_CONTENT_WIDTH) - 4 * spacing.xl;
   return (
     <Animated.View
       entering={FadeIn.duration(MOTION_DURATION_MS)}
       style={[styles.card, { backgroundColor: colors[kind].container }]}
     >
-      <View style={[styles.artwork, { minHeight: minArtworkHeight }]}>
+      <View style={[styles.artwork, { minHeight, maxHeight }]}>
         {artwork ?? <Illustration kind={kind} style={StyleSheet.absoluteFill} />}
       </View>
       <View style={styles.content}>{children}</View>
@@ -37,6 +44,6 @@ export function HeroCard({
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, borderRadius: radius.hero, overflow: 'hidden' },
-  artwork: { flexGrow: 20, maxHeight: 300 },
+  artwork: { flexGrow: 20 },
   content: { flexGrow: 1, gap: spacing.md, padding: spacing.xl },
 });

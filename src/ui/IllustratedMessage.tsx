@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Kind } from '../domain/enums';
 import { ArchIllustration } from './illustrations/ArchIllustration';
 import { Heading, Text } from './Text';
-import { spacing } from './theme/theme';
+import { spacing, useIsLargeText } from './theme/theme';
 
 interface IllustratedMessageProps {
   illustration: Kind;
@@ -22,12 +22,13 @@ export function IllustratedMessage({
   size = 'regular',
   children,
 }: IllustratedMessageProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const isLarge = size === 'large';
   return (
     <View style={styles.container}>
       <ArchIllustration kind={illustration} maxHeight={isLarge ? 382 : 240} />
       <View style={styles.texts}>
-        <Heading variant={isLarge ? 'display' : 'prompt'} align="center">
+        <Heading variant={isLarge && !isLargeText ? 'display' : 'prompt'} align="center">
           {title}
         </Heading>
         {message !== undefined && (

@@ -24,12 +24,13 @@ function RowContent({
   title,
   description,
   valueText,
+  hasWideAccessory = false,
   children,
-}: PropsWithChildren<RowContentProps>): ReactElement {
+}: PropsWithChildren<RowContentProps & { hasWideAccessory?: boolean }>): ReactElement {
   const colors = useColors();
   const isLargeText = useIsLargeText();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isLargeText && hasWideAccessory && styles.stacked]}>
       <View style={[styles.divider, { backgroundColor: colors.divider }]} />
       {icon && !isLargeText && <Icon icon={icon} />}
       <View style={styles.texts}>
@@ -102,7 +103,7 @@ export function SwitchRow({ isOn, onChange, ...content }: SwitchRowProps): React
       aria-checked={isOn}
       onPress={() => onChange(!isOn)}
     >
-      <RowContent {...content}>
+      <RowContent {...content} hasWideAccessory>
         <SwitchIndicator isOn={isOn} />
       </RowContent>
     </Touchable>
@@ -124,7 +125,8 @@ const styles = StyleSheet.create({
     right: spacing.lg,
     height: DIVIDER_HEIGHT,
   },
-  texts: { flex: 1 },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
+  texts: { flexGrow: 1, flexShrink: 1 },
   titleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -88,7 +88,8 @@ const styles = StyleSheet.create({
   input: {
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xs,
+    marginTop: spacing.xs,
+    paddingTop: 0,
     paddingBottom: spacing.md,
   },
   // Longer text scrolls inside the field, so the caret fits above the keyboard on a small phone.

@@ -28,7 +28,7 @@ type SetToast = (toast: Toast | null) => void;
 
 const DURATION_MS_BY_TYPE = { success: 4000, error: 10_000 };
 
-const HEADER_CLEARANCE = 76;
+const HEADER_CLEARANCE = 84;
 
 const ToastContext = createContext<Toast | null>(null);
 const SetToastContext = createContext<SetToast | null>(null);

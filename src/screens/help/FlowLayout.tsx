@@ -80,6 +80,7 @@ export function FlowLayout({
   return (
     <Screen
       isScrollable={false}
+      contentKey={primaryAction.label}
       header={
         <>
           <StackHeader

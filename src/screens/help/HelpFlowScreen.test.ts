@@ -120,3 +120,13 @@ test('shows an error and keeps the answers when the write fails', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(/couldn’t be saved/);
   expect(screen.getByRole('checkbox', { name: 'Pausing helped me' })).toBeChecked();
 });
+
+test('a double tap on the last Next saves no memory', async () => {
+  const { pressButton, readData, user } = await startFlow();
+  for (let cardIndex = 0; cardIndex < 4; cardIndex++) await pressButton('Next');
+
+  await user.press(screen.getByRole('button', { name: 'Next' }));
+  await user.press(screen.getByRole('button', { name: 'Save' }));
+
+  expect(readData().helpMemories).toEqual([]);
+});

@@ -34,7 +34,7 @@ export function PurchaseTerms({
           isBusy={isRestoring}
           isDisabled={isRestoreDisabled}
           onPress={onRestore}
-          style={styles.link}
+          isCompact
         />
         {LEGAL_PAGES.map((page) => (
           <Button
@@ -42,7 +42,7 @@ export function PurchaseTerms({
             label={t(`legal.${page}.title`)}
             variant="text"
             onPress={() => navigation.navigate('Legal', { page })}
-            style={styles.link}
+            isCompact
           />
         ))}
       </View>
@@ -53,5 +53,4 @@ export function PurchaseTerms({
 const styles = StyleSheet.create({
   container: { marginTop: spacing.xs, marginBottom: -spacing.sm },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
-  link: { paddingHorizontal: spacing.md },
 });

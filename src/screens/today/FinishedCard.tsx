@@ -25,7 +25,7 @@ export function FinishedCard({ record }: { record: DayRecord }): ReactElement {
   const runCommand = useRunCommand();
 
   return (
-    <HeroCard kind={mission.kind}>
+    <HeroCard kind={mission.kind} minArtworkHeight={168}>
       <View style={styles.content}>
         <Animated.View
           entering={ZoomIn.duration(MOTION_DURATION_MS)}

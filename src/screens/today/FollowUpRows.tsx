@@ -45,10 +45,10 @@ function AddCareItemRow(): ReactElement {
 export function FollowUpRows({ status }: { status: MissionStatus }): ReactElement {
   return (
     <ListGroup>
+      <SpecialDayHintRow />
       <YesterdayRow />
       <WeeklyReviewOfferRow />
       {status !== 'pending' && <AddCareItemRow />}
-      <SpecialDayHintRow />
       {status === 'done' && <BackupOfferRow />}
     </ListGroup>
   );

@@ -11,20 +11,26 @@ import { QuoteCard } from '../../ui/QuoteCard';
 import { Heading, Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme/theme';
 
+const LONG_PROMPT_LENGTH = 95;
+
 export function MissionCard({ mission }: { mission: Mission }): ReactElement {
   const { t } = useI18n();
   const { kind, promptId, selectionReason } = mission;
   const careItem = useAppState((state) => selectQuotedCareItem(state, mission));
+  const text = t(`prompts.${promptId}.text`);
+  const isLong = careItem !== undefined || text.length > LONG_PROMPT_LENGTH;
   const reason = t(`prompts.${promptId}.reason`);
   return (
-    <HeroCard kind={kind}>
+    <HeroCard kind={kind} minArtworkHeight={128}>
       <View style={styles.metadata}>
         <KindLabel kind={kind} />
         <Text variant="caption" isSecondary>
           {t('today.duration', { minutes: getPrompt(promptId).durationMinutes })}
         </Text>
       </View>
-      <Heading style={styles.prompt}>{t(`prompts.${promptId}.text`)}</Heading>
+      <Heading variant={isLong ? 'longPrompt' : 'prompt'} style={styles.prompt}>
+        {text}
+      </Heading>
       {careItem && <QuoteCard caption={t('today.theySaid')} text={careItem.partnerWords} />}
       <View>
         <Text variant="label" weight="600">
