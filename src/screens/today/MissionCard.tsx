@@ -21,7 +21,7 @@ export function MissionCard({ mission }: { mission: Mission }): ReactElement {
   const isLong = careItem !== undefined || text.length > LONG_PROMPT_LENGTH;
   const reason = t(`prompts.${promptId}.reason`);
   return (
-    <HeroCard kind={kind} minArtworkHeight={128}>
+    <HeroCard kind={kind} minArtworkHeight={careItem ? 96 : 128}>
       <View style={styles.metadata}>
         <KindLabel kind={kind} />
         <Text variant="caption" isSecondary>

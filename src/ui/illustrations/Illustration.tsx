@@ -36,10 +36,17 @@ export const Illustration = memo(function Illustration({
   const Scene = SCENE_BY_KIND[kind];
   const { background: backgroundColor } = useColors();
   const opacity = useSceneOpacity();
+  // The cup stands at the bottom of its scene.
+  const alignment = kind === 'care' ? 'xMidYMax' : 'xMidYMid';
   return (
     <View aria-hidden style={[styles.frame, { backgroundColor }, style]}>
       <View style={[StyleSheet.absoluteFill, { opacity }]}>
-        <Svg width="100%" height="100%" viewBox="0 0 350 190" preserveAspectRatio="xMidYMid slice">
+        <Svg
+          width="100%"
+          height="100%"
+          viewBox="0 0 350 190"
+          preserveAspectRatio={`${alignment} slice`}
+        >
           <Scene isNarrow={false} />
         </Svg>
       </View>
