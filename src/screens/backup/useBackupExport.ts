@@ -4,7 +4,7 @@ import { useI18n } from '../../i18n/I18nContext';
 import { exportBackup } from '../../store/commands/backup';
 import { useAppState, useServices } from '../../store/hooks';
 import { useShowToast } from '../../ui/Toast';
-import { useBusyCommand } from '../shared/useBusyCommand';
+import { useBusyCommand } from '../common/useBusyCommand';
 
 interface BackupExport {
   lastBackupDate: CalendarDate | null;

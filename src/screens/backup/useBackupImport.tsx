@@ -3,7 +3,7 @@ import type { Backup } from '../../domain/backup/backupFormat';
 import { useI18n } from '../../i18n/I18nContext';
 import { importBackup, pickBackup, type PickBackupResult } from '../../store/commands/backup';
 import { useShowToast } from '../../ui/Toast';
-import { useBusyCommand } from '../shared/useBusyCommand';
+import { useBusyCommand } from '../common/useBusyCommand';
 import { ConfirmImportDialog } from './ConfirmImportDialog';
 import { RefusedFileDialog } from './RefusedFileDialog';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { CareItem } from '../../domain/schemas';
 import { useI18n } from '../../i18n/I18nContext';
 import { deleteCareItem } from '../../store/commands/careItems';
-import { DeleteRecordDialog } from '../shared/DeleteRecordDialog';
+import { DeleteRecordDialog } from '../common/DeleteRecordDialog';
 
 interface DeleteCareItemDialogProps {
   careItem: CareItem;

@@ -16,8 +16,8 @@ import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { spacing, useColors, useIsLargeText } from '../../ui/theme/theme';
-import { StackHeader } from '../shared/headers';
-import { useRunCommand } from '../shared/useRunCommand';
+import { StackHeader } from '../common/headers';
+import { useRunCommand } from '../common/useRunCommand';
 import { ICON_BY_TOPIC } from './topicIcons';
 
 function BlockedTopicRow({ topic, boundary }: { topic: Topic; boundary: CareItem }): ReactElement {

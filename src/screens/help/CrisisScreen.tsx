@@ -13,8 +13,8 @@ import { Icon, TintedBadge } from '../../ui/Icon';
 import { Screen } from '../../ui/Screen';
 import { Heading, Text } from '../../ui/Text';
 import { spacing, useColors, useIsLargeText } from '../../ui/theme/theme';
-import { StackHeader } from '../shared/headers';
-import { useRunCommand } from '../shared/useRunCommand';
+import { StackHeader } from '../common/headers';
+import { useRunCommand } from '../common/useRunCommand';
 
 const HELPLINE_HOST = 'findahelpline.com';
 

@@ -9,7 +9,7 @@ import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { radius, spacing, useColors, useIsLargeText } from '../../ui/theme/theme';
-import { StackHeader } from '../shared/headers';
+import { StackHeader } from '../common/headers';
 import { FlowLink } from './FlowLink';
 import { TINT_BY_SITUATION } from './situations';
 import { useExitFlow } from './useExitFlow';

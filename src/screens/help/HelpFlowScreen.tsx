@@ -6,7 +6,7 @@ import { useI18n } from '../../i18n/I18nContext';
 import type { RouteProps } from '../../navigation/routes';
 import { createHelpFlow } from '../../store/helpFlow';
 import { useStore } from '../../store/hooks';
-import { useOpenProSheet } from '../shared/useOpenProSheet';
+import { useOpenProSheet } from '../common/useOpenProSheet';
 import { CardStep } from './CardStep';
 import { FlowLayout } from './FlowLayout';
 import { NoticeStep } from './NoticeStep';

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createEntitlement, createHelpMemory } from '../../../test/support/factories';
 import { advanceToQuestion, answerQuestion, openHelp } from '../../../test/support/helpFlows';
-import { PAGE_SIZE } from '../shared/usePagedQuery';
+import { PAGE_SIZE } from '../common/usePagedQuery';
 
 function getMemorySummaries() {
   return screen.getAllByText(/^January/).map(({ props }) => props.children);

@@ -9,7 +9,7 @@ import { ListRow } from '../../ui/ListRow';
 import { Screen, screenStyles } from '../../ui/Screen';
 import { SectionHeader } from '../../ui/Section';
 import { spacing } from '../../ui/theme/theme';
-import { TabHeader } from '../shared/headers';
+import { TabHeader } from '../common/headers';
 import { SituationGrid } from './SituationGrid';
 import { useHelpMemories } from './useHelpMemories';
 import { useMemoryLabels } from './useMemoryLabels';

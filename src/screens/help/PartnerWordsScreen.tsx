@@ -11,7 +11,7 @@ import { Screen, screenStyles } from '../../ui/Screen';
 import { SectionHeader } from '../../ui/Section';
 import { Heading, Text } from '../../ui/Text';
 import { spacing, useColors } from '../../ui/theme/theme';
-import { StackHeader } from '../shared/headers';
+import { StackHeader } from '../common/headers';
 import { usePartnerWords } from './usePartnerWords';
 
 function PartnerQuote({ careItem }: { careItem: CareItem }): ReactElement {

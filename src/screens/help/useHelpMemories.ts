@@ -1,7 +1,7 @@
 import { readHelpMemoriesBefore, readLatestHelpMemories } from '../../database/helpMemories';
 import type { HelpMemory } from '../../domain/schemas';
 import type { Database } from '../../services/Database';
-import { usePagedQuery, type PagedQuery } from '../shared/usePagedQuery';
+import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
 
 function readMemoryPage(
   database: Database,

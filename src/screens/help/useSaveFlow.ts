@@ -7,7 +7,7 @@ import {
 } from '../../store/commands/helpMemories';
 import type { HelpFlow } from '../../store/helpFlow';
 import { useShowToast } from '../../ui/Toast';
-import { useRunCommand } from '../shared/useRunCommand';
+import { useRunCommand } from '../common/useRunCommand';
 import { useExitFlow } from './useExitFlow';
 
 interface SaveFlowActions {

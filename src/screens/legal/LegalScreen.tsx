@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useI18n } from '../../i18n/I18nContext';
 import type { RouteProps } from '../../navigation/routes';
 import { Screen } from '../../ui/Screen';
-import { DisclaimerContent } from '../shared/DisclaimerContent';
-import { StackHeader } from '../shared/headers';
+import { DisclaimerContent } from '../common/DisclaimerContent';
+import { StackHeader } from '../common/headers';
 import { LegalDocument } from './LegalDocument';
 
 export function LegalScreen({ route }: RouteProps<'Legal'>): ReactElement {

@@ -5,7 +5,7 @@ import { setAppLock } from '../../store/commands/appLock';
 import { useAppState } from '../../store/hooks';
 import { Dialog } from '../../ui/Dialog';
 import { SwitchRow } from '../../ui/ListRow';
-import { useRunCommand } from '../shared/useRunCommand';
+import { useRunCommand } from '../common/useRunCommand';
 
 export function AppLockRow(): ReactElement {
   const { t } = useI18n();

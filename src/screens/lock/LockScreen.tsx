@@ -7,7 +7,7 @@ import { unlockApp } from '../../store/commands/appLock';
 import { Button } from '../../ui/Button';
 import { IllustratedMessage } from '../../ui/IllustratedMessage';
 import { Screen } from '../../ui/Screen';
-import { useRunCommand } from '../shared/useRunCommand';
+import { useRunCommand } from '../common/useRunCommand';
 
 /** Keeps Android's back press from the navigator. */
 function useInterceptBackPress(): void {

@@ -3,8 +3,8 @@ import { useI18n } from '../../i18n/I18nContext';
 import type { RouteProps } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
-import { DisclaimerContent } from '../shared/DisclaimerContent';
-import { StackHeader } from '../shared/headers';
+import { DisclaimerContent } from '../common/DisclaimerContent';
+import { StackHeader } from '../common/headers';
 
 export function DisclaimerScreen({ navigation }: RouteProps<'Disclaimer'>): ReactElement {
   const { t } = useI18n();

@@ -7,9 +7,9 @@ import { Button } from '../../ui/Button';
 import { IllustratedMessage } from '../../ui/IllustratedMessage';
 import { ListGroup } from '../../ui/ListGroup';
 import { Screen } from '../../ui/Screen';
-import { StackHeader } from '../shared/headers';
-import { ReminderTimeRow } from '../shared/ReminderTimeRow';
-import { useRunCommand } from '../shared/useRunCommand';
+import { StackHeader } from '../common/headers';
+import { ReminderTimeRow } from '../common/ReminderTimeRow';
+import { useRunCommand } from '../common/useRunCommand';
 
 export function ReminderSetupScreen(): ReactElement {
   const { t } = useI18n();

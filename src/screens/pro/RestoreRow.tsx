@@ -8,7 +8,7 @@ import {
 } from '../../store/commands/billing';
 import { ListRow } from '../../ui/ListRow';
 import { useShowToast } from '../../ui/Toast';
-import { useBusyCommand } from '../shared/useBusyCommand';
+import { useBusyCommand } from '../common/useBusyCommand';
 import { BillingFailureDialog } from './BillingFailureDialog';
 
 type RestoreFailure = Exclude<RestoreStatus, 'granted' | 'cancelled'>;

@@ -6,7 +6,7 @@ import { manageSubscription } from '../../store/commands/billing';
 import { Button } from '../../ui/Button';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
-import { useRunCommand } from '../shared/useRunCommand';
+import { useRunCommand } from '../common/useRunCommand';
 import { BenefitList } from './BenefitList';
 import { ProLayout } from './ProLayout';
 

@@ -7,7 +7,7 @@ import {
   type RestoreStatus,
 } from '../../store/commands/billing';
 import type { Store } from '../../store/createStore';
-import { useRunCommand } from '../shared/useRunCommand';
+import { useRunCommand } from '../common/useRunCommand';
 import { useProducts, type ProductsQuery } from './useProducts';
 
 type CheckoutAction = 'purchase' | 'restore';

@@ -9,7 +9,7 @@ import { selectPendingYesterdayMission } from '../../store/selectors';
 import { Button } from '../../ui/Button';
 import { IllustratedMessage } from '../../ui/IllustratedMessage';
 import { Screen } from '../../ui/Screen';
-import { StackHeader } from '../shared/headers';
+import { StackHeader } from '../common/headers';
 import { MissionCard } from '../today/MissionCard';
 import { DayResultCard } from './DayResultCard';
 

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createDoneRecord } from '../../../test/support/factories';
 import { openProgress } from '../../../test/support/progressFlows';
 import { listDates } from '../../domain/calendar';
-import { PAGE_SIZE } from '../shared/usePagedQuery';
+import { PAGE_SIZE } from '../common/usePagedQuery';
 
 const OLD_RECORD = createDoneRecord({ date: '2020-03-02', note: 'I waited.' });
 

@@ -8,8 +8,8 @@ import { IllustratedMessage } from '../../ui/IllustratedMessage';
 import { Screen, screenStyles } from '../../ui/Screen';
 import { SectionHeader } from '../../ui/Section';
 import { spacing } from '../../ui/theme/theme';
-import { StackHeader } from '../shared/headers';
-import { usePagedQuery } from '../shared/usePagedQuery';
+import { StackHeader } from '../common/headers';
+import { usePagedQuery } from '../common/usePagedQuery';
 import { NoteCard } from './NoteCard';
 import { OpenTodayButton } from './OpenTodayButton';
 

@@ -7,7 +7,7 @@ import { useI18n } from '../../i18n/I18nContext';
 import { useRootNavigation } from '../../navigation/routes';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
-import { useOpenProSheet } from '../shared/useOpenProSheet';
+import { useOpenProSheet } from '../common/useOpenProSheet';
 
 interface ProgressLinksProps {
   weekStart: CalendarDate;

@@ -9,7 +9,7 @@ import { clampWeekStart, getWeekEnd } from '../../domain/progress/weeks';
 import { useI18n } from '../../i18n/I18nContext';
 import { IllustratedMessage } from '../../ui/IllustratedMessage';
 import { Screen, screenStyles } from '../../ui/Screen';
-import { TabHeader } from '../shared/headers';
+import { TabHeader } from '../common/headers';
 import { DeferredContent } from './DeferredContent';
 import { useFocusedQuery, useFocusedState } from './focusedState';
 import { formatWeekDates } from './labels';

@@ -9,7 +9,7 @@ import { useRootNavigation } from '../../navigation/routes';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
-import { useRunCommand } from '../shared/useRunCommand';
+import { useRunCommand } from '../common/useRunCommand';
 
 const LEGAL_PAGES = [
   { page: 'disclaimer', icon: Info },

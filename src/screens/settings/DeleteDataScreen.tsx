@@ -17,8 +17,8 @@ import { TextField } from '../../ui/TextField';
 import { spacing, useColors } from '../../ui/theme/theme';
 import { useShowToast } from '../../ui/Toast';
 import { ExportBackupRow } from '../backup/ExportBackupRow';
-import { StackHeader } from '../shared/headers';
-import { useRunCommand } from '../shared/useRunCommand';
+import { StackHeader } from '../common/headers';
+import { useRunCommand } from '../common/useRunCommand';
 
 export function DeleteDataScreen(): ReactElement {
   const { t } = useI18n();

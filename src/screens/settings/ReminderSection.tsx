@@ -7,9 +7,9 @@ import { useAppState } from '../../store/hooks';
 import { ListGroup } from '../../ui/ListGroup';
 import { SwitchRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
-import { PermissionBanner } from '../shared/PermissionBanner';
-import { ReminderTimeRow } from '../shared/ReminderTimeRow';
-import { useRunCommand } from '../shared/useRunCommand';
+import { PermissionBanner } from '../common/PermissionBanner';
+import { ReminderTimeRow } from '../common/ReminderTimeRow';
+import { useRunCommand } from '../common/useRunCommand';
 
 export function ReminderSection(): ReactElement {
   const { t } = useI18n();

@@ -10,7 +10,7 @@ import { Text } from '../../ui/Text';
 import { ExportBackupRow } from '../backup/ExportBackupRow';
 import { ImportBackupRow } from '../backup/ImportBackupRow';
 import { AppLockRow } from '../lock/AppLockRow';
-import { StackHeader } from '../shared/headers';
+import { StackHeader } from '../common/headers';
 import { AppSection } from './AppSection';
 import { ReminderSection } from './ReminderSection';
 import { SubscriptionSection } from './SubscriptionSection';

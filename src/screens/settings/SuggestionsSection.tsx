@@ -9,7 +9,7 @@ import { selectConstraints } from '../../store/selectors';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow, SwitchRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
-import { useRunCommand } from '../shared/useRunCommand';
+import { useRunCommand } from '../common/useRunCommand';
 
 export function SuggestionsSection(): ReactElement {
   const { t, formatNumber } = useI18n();

@@ -12,7 +12,7 @@ import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { Heading, Text } from '../../ui/Text';
 import { radius, spacing } from '../../ui/theme/theme';
-import { StackHeader } from '../shared/headers';
+import { StackHeader } from '../common/headers';
 import { HomeScreenIllustration } from './HomeScreenIllustration';
 
 const IOS_STEPS = [

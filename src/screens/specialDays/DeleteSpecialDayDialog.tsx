@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { SpecialDay } from '../../domain/schemas';
 import { useI18n } from '../../i18n/I18nContext';
 import { deleteSpecialDay } from '../../store/commands/specialDays';
-import { DeleteRecordDialog } from '../shared/DeleteRecordDialog';
+import { DeleteRecordDialog } from '../common/DeleteRecordDialog';
 
 interface DeleteSpecialDayDialogProps {
   specialDay: SpecialDay;

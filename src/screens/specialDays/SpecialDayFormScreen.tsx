@@ -17,9 +17,9 @@ import { Heading } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { spacing } from '../../ui/theme/theme';
 import { useShowToast } from '../../ui/Toast';
-import { EditorScreen } from '../shared/EditorScreen';
-import { useDiscardGuard } from '../shared/useDiscardGuard';
-import { useRunCommand } from '../shared/useRunCommand';
+import { EditorScreen } from '../common/EditorScreen';
+import { useDiscardGuard } from '../common/useDiscardGuard';
+import { useRunCommand } from '../common/useRunCommand';
 import { DeleteSpecialDayDialog } from './DeleteSpecialDayDialog';
 
 const EMPTY_DRAFT: SpecialDayDraft = { label: '', month: null, window: 'unknown', headsUp: true };

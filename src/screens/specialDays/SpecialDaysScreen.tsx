@@ -13,9 +13,9 @@ import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
 import { Screen, screenStyles } from '../../ui/Screen';
 import { spacing } from '../../ui/theme/theme';
-import { StackHeader } from '../shared/headers';
-import { PermissionBanner } from '../shared/PermissionBanner';
-import { useOpenProSheet } from '../shared/useOpenProSheet';
+import { StackHeader } from '../common/headers';
+import { PermissionBanner } from '../common/PermissionBanner';
+import { useOpenProSheet } from '../common/useOpenProSheet';
 import { SpecialDayCard } from './SpecialDayCard';
 
 function ListHeader(): ReactElement {

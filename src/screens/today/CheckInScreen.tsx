@@ -18,9 +18,9 @@ import { RadioTiles } from '../../ui/RadioTiles';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
-import { useDiscardGuard } from '../shared/useDiscardGuard';
-import { useOpenCareItemForm } from '../shared/useOpenCareItemForm';
-import { useRunCommand } from '../shared/useRunCommand';
+import { useDiscardGuard } from '../common/useDiscardGuard';
+import { useOpenCareItemForm } from '../common/useOpenCareItemForm';
+import { useRunCommand } from '../common/useRunCommand';
 import { EffortScale } from './EffortScale';
 
 export function CheckInScreen({ navigation, route }: RouteProps<'CheckIn'>): ReactElement {

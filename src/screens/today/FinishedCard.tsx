@@ -12,7 +12,7 @@ import { HeroCard } from '../../ui/HeroCard';
 import { IconBadge } from '../../ui/Icon';
 import { Heading, Text } from '../../ui/Text';
 import { MOTION_DURATION_MS, radius, spacing, useColors } from '../../ui/theme/theme';
-import { useRunCommand } from '../shared/useRunCommand';
+import { useRunCommand } from '../common/useRunCommand';
 
 const BADGE_SIZE = 54;
 

@@ -10,7 +10,7 @@ import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
 import { BackupOfferRow } from '../backup/BackupOfferRow';
 import { WeeklyReviewOfferRow } from '../progress/WeeklyReviewOfferRow';
-import { useOpenCareItemForm } from '../shared/useOpenCareItemForm';
+import { useOpenCareItemForm } from '../common/useOpenCareItemForm';
 import { SpecialDayHintRow } from '../specialDays/SpecialDayHintRow';
 
 function YesterdayRow(): ReactElement | null {

@@ -10,8 +10,8 @@ import { useAppState } from '../../store/hooks';
 import { selectRemainingAlternateCount } from '../../store/selectors';
 import { Button } from '../../ui/Button';
 import { spacing, useIsLargeText } from '../../ui/theme/theme';
-import { useOpenProSheet } from '../shared/useOpenProSheet';
-import { useRunCommand } from '../shared/useRunCommand';
+import { useOpenProSheet } from '../common/useOpenProSheet';
+import { useRunCommand } from '../common/useRunCommand';
 
 export function DoneButton({ date }: { date: CalendarDate }): ReactElement {
   const { t } = useI18n();

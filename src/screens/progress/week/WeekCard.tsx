@@ -11,7 +11,7 @@ import { Card } from '../../../ui/Card';
 import { IconButton } from '../../../ui/IconButton';
 import { Heading, Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme/theme';
-import { useOpenProSheet } from '../../shared/useOpenProSheet';
+import { useOpenProSheet } from '../../common/useOpenProSheet';
 import { useFocusedState } from '../focusedState';
 import { formatWeekDates } from '../labels';
 import { useCardWidth } from '../useCardWidth';
