@@ -1,6 +1,7 @@
 import { createContext, use, useEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Modal as PaperModal, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useI18n } from '../i18n/I18nContext';
 import { Button } from './Button';
 import { IsLockedContext } from './IsLockedContext';
@@ -44,7 +45,11 @@ export function Dialog({
   const colors = useColors();
   const setIsDialogOpen = use(DialogVisibilityContext);
   const isLocked = use(IsLockedContext);
-  const width = Math.min(MAX_WIDTH, useWindowDimensions().width - 2 * spacing.lg);
+  const windowSize = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  // In points: on iOS, Paper spreads a style over two nested views, which breaks percentages.
+  const width = Math.min(MAX_WIDTH, windowSize.width - 2 * spacing.lg);
+  const maxHeight = windowSize.height - insets.top - insets.bottom - 2 * spacing.lg;
   useAnnouncement(title);
 
   useEffect(() => {
@@ -65,7 +70,7 @@ export function Dialog({
         style={styles.overlay}
         contentContainerStyle={[styles.dialog, { width, backgroundColor: colors.surface }]}
       >
-        <View role="alertdialog" aria-label={title} style={styles.body}>
+        <View role="alertdialog" aria-label={title} style={{ maxHeight }}>
           <ScrollView bounces={false} contentContainerStyle={styles.content}>
             <Heading>{title}</Heading>
             {message !== undefined && <Text isSecondary>{message}</Text>}
@@ -93,8 +98,7 @@ export function Dialog({
 
 const styles = StyleSheet.create({
   overlay: { padding: spacing.lg, alignItems: 'center' },
-  dialog: { maxHeight: '100%', borderRadius: radius.hero },
-  body: { flexShrink: 1 },
+  dialog: { borderRadius: radius.hero },
   content: { padding: spacing.xl, paddingBottom: spacing.md, gap: spacing.md },
   actions: { gap: spacing.sm, padding: spacing.xl, paddingTop: spacing.sm },
 });
