@@ -76,14 +76,6 @@ export default defineConfig(
           message: 'The app makes no network request.',
         })),
       ],
-      'no-restricted-syntax': [
-        'error',
-        {
-          selector: "ImportDeclaration[source.value='react-native-paper'] > [importKind='type']",
-          message:
-            "Use `import type`: an inline type makes Paper's Babel plugin bundle all of Paper.",
-        },
-      ],
       'no-restricted-properties': [
         'error',
         { property: 'toSorted', message: MISSING_IN_HERMES },

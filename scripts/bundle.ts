@@ -8,7 +8,13 @@ interface IndexSourceMap {
 
 const OUTPUT_DIRECTORY = 'build';
 const INTERMEDIATE_DIRECTORY = 'build/intermediates';
-const FORBIDDEN_SOURCE_PATTERN = /^(dev|test)\/|\.test\.tsx?$|node_modules\/react-native-web\//;
+const FORBIDDEN_SOURCE_PATTERNS = [
+  /^(dev|test)\//,
+  /\.test\.tsx?$/,
+  /node_modules\/react-native-web\//,
+  // Paper's Babel plugin imports this whole index for an inline type or a name that it cannot map.
+  /react-native-paper\/lib\/module\/index\.js$/,
+];
 const TRANSLATION_SOURCE_PATTERN = /^src\/i18n\/locales\/(?!en\/)/;
 
 const HERMESC_BY_PLATFORM: Partial<Record<NodeJS.Platform, string>> = {
@@ -73,7 +79,9 @@ function buildPlatform(platform: 'ios' | 'android'): void {
     `--sourcemap-output=${bundleMapPath}`,
   ]);
   const sources = readSources(bundleMapPath);
-  const forbiddenSources = sources.filter((source) => FORBIDDEN_SOURCE_PATTERN.test(source));
+  const forbiddenSources = sources.filter((source) =>
+    FORBIDDEN_SOURCE_PATTERNS.some((pattern) => pattern.test(source)),
+  );
   if (forbiddenSources.length > 0) {
     throw new Error(`The ${platform} release bundle contains ${forbiddenSources.join(', ')}`);
   }

@@ -1,4 +1,4 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleAlert from 'lucide-react-native/icons/circle-exclamation-point';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {
   createContext,

@@ -1,6 +1,6 @@
 import Info from 'lucide-react-native/icons/info';
 import Phone from 'lucide-react-native/icons/phone';
-import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import ShieldAlert from 'lucide-react-native/icons/shield-exclamation-point';
 import type { ReactElement } from 'react';
 import { useI18n } from '../../i18n/I18nContext';
 import { Card } from '../../ui/Card';

@@ -1,8 +1,8 @@
 import Globe from 'lucide-react-native/icons/globe';
 import Hand from 'lucide-react-native/icons/hand';
-import History from 'lucide-react-native/icons/history';
+import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
-import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import ShieldAlert from 'lucide-react-native/icons/shield-exclamation-point';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useI18n } from '../../i18n/I18nContext';

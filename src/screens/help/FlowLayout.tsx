@@ -1,5 +1,5 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import ShieldAlert from 'lucide-react-native/icons/shield-exclamation-point';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useI18n } from '../../i18n/I18nContext';

@@ -1,4 +1,4 @@
-import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import ShieldAlert from 'lucide-react-native/icons/shield-exclamation-point';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { SITUATIONS } from '../../domain/enums';

@@ -1,4 +1,4 @@
-import Archive from 'lucide-react-native/icons/archive';
+import Upload from 'lucide-react-native/icons/upload';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Info from 'lucide-react-native/icons/info';
@@ -25,7 +25,7 @@ export const LEGAL_DOCUMENTS = {
     illustration: 'listen',
     sections: [
       { key: 'legal.privacy.collection', icon: Smartphone, tint: 'listen' },
-      { key: 'legal.privacy.backups', icon: Archive, tint: 'care' },
+      { key: 'legal.privacy.backups', icon: Upload, tint: 'care' },
       { key: 'legal.privacy.discretion', icon: EyeOff, tint: 'repair' },
       { key: 'legal.privacy.purchases', icon: CreditCard, tint: 'appreciate' },
       { key: 'legal.privacy.deletion', icon: Trash, tint: 'reconnect' },

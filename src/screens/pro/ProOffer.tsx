@@ -1,6 +1,6 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import Shield from 'lucide-react-native/icons/shield';
+import Hand from 'lucide-react-native/icons/hand';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useI18n } from '../../i18n/I18nContext';
@@ -93,7 +93,7 @@ export function ProOffer({ reason }: { reason: ProReason }): ReactElement {
       {reason === 'careItems' && (
         <ListGroup>
           <ListRow
-            icon={Shield}
+            icon={Hand}
             title={t('pro.topicsToAvoid.title')}
             description={t('pro.topicsToAvoid.description')}
             onPress={() => navigation.navigate('TopicsToAvoid')}

@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import Pencil from 'lucide-react-native/icons/pencil';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useCallback, type ReactElement } from 'react';
 import { readDayRecord } from '../../database/dayRecords';
 import { useI18n } from '../../i18n/I18nContext';
@@ -43,7 +43,7 @@ export function DayDetailScreen({ navigation, route }: RouteProps<'DayDetail'>):
         (canEdit || canCheckIn) && (
           <Button
             label={t(canEdit ? 'today.done.edit' : 'progress.day.checkIn')}
-            icon={canEdit ? Pencil : Check}
+            icon={canEdit ? PencilLine : Check}
             variant={canEdit ? 'secondary' : 'primary'}
             onPress={() => navigation.navigate('CheckIn', { date })}
           />

@@ -1,5 +1,5 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Calendar from 'lucide-react-native/icons/calendar';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactElement } from 'react';
 import type { CalendarDate } from '../../domain/calendar';
@@ -32,7 +32,7 @@ export function ProgressLinks({ weekStart, isPro }: ProgressLinksProps): ReactEl
       />
       {!isPro && (
         <ListRow
-          icon={CalendarDays}
+          icon={Calendar}
           title={t('progress.year.title')}
           description={t('progress.year.proDescription')}
           onPress={() => openProSheet('progressWeeks')}

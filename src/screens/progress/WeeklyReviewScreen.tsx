@@ -1,4 +1,4 @@
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Calendar from 'lucide-react-native/icons/calendar';
 import { useCallback, useEffect, type ReactElement } from 'react';
 import { readDayRecords } from '../../database/dayRecords';
 import { isCompletedAct } from '../../domain/progress/acts';
@@ -42,7 +42,7 @@ export function WeeklyReviewScreen({ route }: RouteProps<'WeeklyReview'>): React
   return (
     <Screen header={<StackHeader title={t('progress.review.title')} />}>
       {!isPro && route.params.weekStart < range.earliestWeekStart && (
-        <Banner icon={CalendarDays} type="info" message={t('progress.review.olderWeeks')} />
+        <Banner icon={Calendar} type="info" message={t('progress.review.olderWeeks')} />
       )}
       <ReviewHero weekStart={weekStart} records={records} today={today} />
       {acts.length > 0 && (

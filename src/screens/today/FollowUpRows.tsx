@@ -1,4 +1,4 @@
-import History from 'lucide-react-native/icons/history';
+import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import Quote from 'lucide-react-native/icons/quote';
 import type { ReactElement } from 'react';
 import type { MissionStatus } from '../../domain/enums';

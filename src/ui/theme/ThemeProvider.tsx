@@ -1,16 +1,17 @@
 import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+import { DefaultTheme, PaperProvider } from 'react-native-paper';
 import type { MD3Theme } from 'react-native-paper';
 import { useI18n } from '../../i18n/I18nContext';
 import { getColors, IsDarkContext, type Colors } from './theme';
 
+/** Both schemes extend `DefaultTheme`: importing `MD3DarkTheme` would bundle all of Paper. */
 function createPaperTheme(colors: Colors, isDark: boolean): MD3Theme {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark: isDark,
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       primary: colors.primary,
       onPrimary: colors.onPrimary,
       primaryContainer: colors.primaryContainer,
